@@ -1,0 +1,71 @@
+import * as limits from './limits.js';
+
+const SLOW_DOWN = 'Slow down — try again later';
+
+/** Every error that the API can answer: its HTTP status and an English message fit to show. */
+const TABLE = {
+  malformed: [400, 'That request could not be read'],
+  required: [400, 'This is required'],
+  invalid: [400, 'That value is not valid'],
+  too_long: [400, 'That is too long'],
+  control_character: [400, 'Remove the control character from this text'],
+  page_too_large: [400, `A page holds at most ${limits.PAGE_MAX_ITEMS} items`],
+  email_invalid: [400, 'Enter a valid email address'],
+  code_format: [400, 'Enter the 6-digit code'],
+  code_wrong: [400, 'That code is wrong or has expired'],
+  country_unknown: [400, 'Choose a country from the list'],
+  plate_length: [
+    400,
+    `A plate has ${limits.PLATE_MIN_LENGTH} to ${limits.PLATE_MAX_LENGTH} letters or digits`,
+  ],
+  plate_letter: [400, 'Write the plate with the letters A to Z and digits'],
+  nickname_length: [
+    400,
+    `A nickname has ${limits.NICKNAME_MIN_CHARACTERS} to ${limits.NICKNAME_MAX_CHARACTERS} characters`,
+  ],
+  message_empty: [400, 'Pick a quick reply or write a message'],
+  message_too_long: [
+    400,
+    `A message has at most ${limits.MESSAGE_MAX_CHARACTERS} characters and ${limits.MESSAGE_MAX_BYTES / 1024} KB`,
+  ],
+  year_invalid: [400, 'Enter a year such as 2016'],
+  report_subject: [400, 'A report needs a conversation, or a plate and its country'],
+  unauthorized: [401, 'Please sign in again'],
+  suspended: [403, 'This account is suspended'],
+  not_found: [404, 'Not found'],
+  plate_claimed: [409, 'Plate already claimed'],
+  plate_already_yours: [409, 'This car is already in your garage'],
+  conversation_closed: [409, 'This conversation is closed'],
+  conversation_blocked: [409, 'Unblock this driver to write to them'],
+  body_too_large: [413, `A request holds at most ${limits.JSON_MAX_BYTES / 1024} KB`],
+  own_plate: [422, "That's your own car"],
+  plate_is_phone: [422, 'That looks like a phone number, not a plate'],
+  contact_phone: [422, 'Phone numbers cannot be shared here, so that you both stay anonymous'],
+  contact_email: [422, 'Email addresses cannot be shared here, so that you both stay anonymous'],
+  nickname_reserved: [422, 'That nickname is reserved'],
+  nobody_to_block: [422, 'There is no driver to block in this conversation'],
+  vehicle_limit: [422, `An account holds at most ${limits.VEHICLES_PER_ACCOUNT} vehicles`],
+  limit_per_minute: [429, SLOW_DOWN],
+  limit_conversations: [429, SLOW_DOWN],
+  limit_unanswered: [429, SLOW_DOWN],
+  limit_requests: [429, SLOW_DOWN],
+  internal: [500, 'Something went wrong on our side. Please try again'],
+  unavailable: [503, 'The service is not available right now. Please try again'],
+  mail_unavailable: [503, 'We could not send the email. Please try again'],
+};
+
+export const ERRORS = Object.fromEntries(
+  Object.entries(TABLE).map(([code, [status, message]]) => [code, { status, message }]),
+);
+
+/** An expected "no". `field` names the input at fault and `retryAfter` is in seconds. */
+export class Refusal extends Error {
+  constructor(code, { field, retryAfter } = {}) {
+    super(ERRORS[code].message);
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = ERRORS[code].status;
+    this.field = field;
+    this.retryAfter = retryAfter;
+  }
+}

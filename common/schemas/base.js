@@ -1,0 +1,68 @@
+// Building blocks for request schemas. The message of every issue is a code from errors.js, so the
+// server answers with it and the app translates it.
+import { z } from 'zod';
+import { COUNTRIES } from '../countries.js';
+import { ERRORS, Refusal } from '../errors.js';
+import { PAGE_DEFAULT_ITEMS, PAGE_MAX_ITEMS } from '../limits.js';
+import { normalisePlate } from '../plates.js';
+import { countCharacters, hasControlCharacter } from '../text.js';
+
+z.config({
+  customError: (issue) => (issue.input === undefined ? 'required' : 'invalid'),
+  // Otherwise zod tries `new Function`, which the browser build's content policy forbids.
+  jitless: true,
+});
+
+// Accents can be stacked without end on one character, so a count alone would not bound the size.
+const MAX_UNITS_PER_CHARACTER = 16;
+
+/** Returns the parsed value, or throws the first problem as a Refusal. */
+export function parseInput(schema, input) {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const [{ message, path }] = error.issues;
+  const code = message === 'invalid' && path.length === 0 ? 'malformed' : message;
+  throw new Refusal(code in ERRORS ? code : 'invalid', { field: path.at(-1) });
+}
+
+export const id = z.uuid().toLowerCase();
+export const clientId = id.optional().meta({ description: 'Made by the caller; a repeat is safe' });
+export const instant = z.iso.datetime({ offset: true }).regex(/^2/);
+
+/** Trimmed text of at most `maxCharacters`, which may be empty. */
+export const text = (maxCharacters, tooLong = 'too_long') =>
+  z
+    .string()
+    .trim()
+    .max(maxCharacters * MAX_UNITS_PER_CHARACTER, { error: tooLong, abort: true })
+    .refine((value) => !hasControlCharacter(value), { error: 'control_character', abort: true })
+    .refine((value) => countCharacters(value) <= maxCharacters, { error: tooLong, abort: true });
+
+/** Text that may be left out (undefined) or cleared (empty or null, which both become null). */
+export const optionalText = (maxCharacters) =>
+  text(maxCharacters)
+    .transform((value) => value || null)
+    .nullish();
+
+export const country = z
+  .string('country_unknown')
+  .trim()
+  .toUpperCase()
+  .pipe(z.enum(COUNTRIES, 'country_unknown'))
+  .meta({ description: COUNTRIES.join(', ') });
+
+export const plate = z.string('plate_length').transform((typed, context) => {
+  const { plate: normalised, error } = normalisePlate(typed);
+  if (error) context.issues.push({ code: 'custom', message: error, input: typed });
+  return normalised;
+});
+
+export const pageQuery = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(PAGE_MAX_ITEMS, 'page_too_large')
+    .default(PAGE_DEFAULT_ITEMS),
+});

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { findContact } from '../contact.js';
+import {
+  MESSAGE_MAX_BYTES,
+  MESSAGE_MAX_CHARACTERS,
+  REPORT_NOTE_MAX_CHARACTERS,
+} from '../limits.js';
+import { QUICK_CODES } from '../quickReplies.js';
+import { isBlank } from '../text.js';
+import { clientId, country, id, instant, optionalText, plate, text } from './base.js';
+
+export const REPORT_REASONS = ['abuse', 'spam', 'plate_dispute', 'other'];
+
+const encoder = new TextEncoder();
+const MAX_BYTES_PER_UNIT = 3;
+
+const fitsInBytes = (value) =>
+  value.length * MAX_BYTES_PER_UNIT <= MESSAGE_MAX_BYTES ||
+  encoder.encode(value).length <= MESSAGE_MAX_BYTES;
+
+/** The error code for a text that holds a contact, alone or after the sender's earlier texts. */
+export function contactProblem(body, earlierTexts) {
+  const contact = findContact(body, earlierTexts);
+  return contact && `contact_${contact}`;
+}
+
+export const messageBody = text(MESSAGE_MAX_CHARACTERS, 'message_too_long')
+  .refine(fitsInBytes, { error: 'message_too_long', abort: true })
+  .refine((value) => !isBlank(value), { error: 'message_empty', abort: true })
+  .check((context) => {
+    const problem = context.issues.length === 0 && contactProblem(context.value);
+    if (problem) context.issues.push({ code: 'custom', message: problem, input: context.value });
+  });
+
+// Text sent with a quick reply is dropped unread.
+const dropTextOfQuickReply = (input) => (input?.quickCode ? { ...input, body: null } : input);
+
+const messageWith = (fields) =>
+  z.preprocess(
+    dropTextOfQuickReply,
+    z
+      .object({
+        ...fields,
+        clientId,
+        quickCode: z.enum(QUICK_CODES).nullish(),
+        body: messageBody.nullish(),
+      })
+      .refine(({ quickCode, body }) => quickCode || body, {
+        error: 'message_empty',
+        path: ['body'],
+      }),
+  );
+
+export const newMessage = messageWith({});
+export const liveMessage = messageWith({ conversationId: id });
+
+export const newConversation = z.object({
+  plate,
+  country,
+  vehicleId: id.nullish(),
+  clientId,
+  message: newMessage,
+});
+
+export const readReceipt = z.object({ upTo: instant.optional() });
+export const deliveryReceipt = z.object({ conversationId: id, upTo: instant });
+export const newBlock = z.object({ conversationId: id });
+
+export const newReport = z
+  .object({
+    clientId,
+    reason: z.enum(REPORT_REASONS),
+    note: optionalText(REPORT_NOTE_MAX_CHARACTERS),
+    conversationId: id.nullish(),
+    block: z.boolean().optional(),
+    plate: plate.nullish(),
+    country: country.nullish(),
+  })
+  .refine((report) => report.conversationId || (report.plate && report.country), 'report_subject');
