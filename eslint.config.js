@@ -16,7 +16,7 @@ export default defineConfig([
   { ignores: ['frontend/**', 'common/**'], languageOptions: { globals: globals.node } },
   // common/ also runs on Hermes, so it gets only the globals that both have.
   { files: ['common/**'], languageOptions: { globals: { TextEncoder: 'readonly' } } },
-  { files: ['common/**/*.test.js'], languageOptions: { globals: globals.node } },
+  { files: ['common/**/*.test.js', 'common/test/**'], languageOptions: { globals: globals.node } },
   { files: ['{bench,e2e}/**'], languageOptions: { globals: globals.browser } },
   { files: ['frontend/**'], extends: [expo] },
   {

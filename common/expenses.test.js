@@ -1,0 +1,34 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { asTotal, totalsFor } from './expenses.js';
+import { testInEveryZone } from './test/zones.js';
+
+const spent = (date, amountMinor, currency, sign) => asTotal({ date, amountMinor, currency }, sign);
+
+test('totals keep currencies apart', () => {
+  const totals = [
+    spent('2026-09-03', 3000, 'GBP'),
+    spent('2026-09-01', 4590, 'EUR'),
+    spent('2026-09-30', 1010, 'EUR'),
+  ];
+  assert.deepEqual(totalsFor('2026-09', totals), [
+    { currency: 'EUR', amountMinor: 5600 },
+    { currency: 'GBP', amountMinor: 3000 },
+  ]);
+});
+
+testInEveryZone('an expense dated 1 September counts in September', () => {
+  const totals = [spent('2026-09-01', 100, 'EUR')];
+  assert.deepEqual(totalsFor('2026-08', totals), []);
+  assert.deepEqual(totalsFor('2026-09', totals), [{ currency: 'EUR', amountMinor: 100 }]);
+});
+
+test("a year's total covers its own months only", () => {
+  const totals = ['2025-12-31', '2026-01-01', '2026-12-31'].map((date) => spent(date, 5, 'EUR'));
+  assert.deepEqual(totalsFor('2026', totals), [{ currency: 'EUR', amountMinor: 10 }]);
+});
+
+test('a currency whose expenses were all taken back is not listed', () => {
+  const totals = [spent('2026-09-01', 100, 'GBP'), spent('2026-09-01', 100, 'GBP', -1)];
+  assert.deepEqual(totalsFor('2026', totals), []);
+});

@@ -1,0 +1,57 @@
+// Money is an integer in the currency's own minor unit, and is never converted.
+import { AMOUNT_MAX } from './limits.js';
+import { parseTypedNumber } from './numbers.js';
+
+/** The currencies of the listed countries, and of those that their drivers travel to. */
+// prettier-ignore
+export const CURRENCIES = [
+  'EUR', 'GBP', 'ALL', 'AUD', 'BAM', 'CAD', 'CHF', 'CZK', 'DKK', 'HUF', 'ISK', 'JPY', 'MAD',
+  'MDL', 'MKD', 'NOK', 'NZD', 'PLN', 'RON', 'RSD', 'SEK', 'TRY', 'UAH', 'USD',
+];
+
+// From ISO 4217. Intl is no source for this: it differs from the standard and between phones.
+const WITHOUT_MINOR_UNIT = ['ISK', 'JPY'];
+
+// prettier-ignore
+const OUTSIDE_THE_EURO = {
+  CH: 'CHF', CZ: 'CZK', DK: 'DKK', GB: 'GBP', NO: 'NOK', NZ: 'NZD', PL: 'PLN', SE: 'SEK', UA: 'UAH',
+};
+
+// prettier-ignore
+const SIGNS = {
+  EUR: '€', GBP: '£', AUD: '$', CAD: '$', NZD: '$', USD: '$', JPY: '¥',
+  CZK: 'KČ', DKK: 'KR', NOK: 'KR', SEK: 'KR', PLN: 'ZŁ', UAH: '₴',
+};
+
+const decimalsOf = (currency) => (WITHOUT_MINOR_UNIT.includes(currency) ? 0 : 2);
+const inMajorUnits = (amountMinor, currency) => amountMinor / 10 ** decimalsOf(currency);
+
+export const currencyOf = (country) => OUTSIDE_THE_EURO[country] ?? 'EUR';
+
+export const amountIsInRange = (amountMinor, currency) =>
+  amountMinor > 0 && inMajorUnits(amountMinor, currency) <= AMOUNT_MAX;
+
+/** Returns `{ amountMinor }`, or `{ error }` with an error code. */
+export function parseAmount(typed, currency) {
+  // Only this currency's own sign may stay: "£30" in a euro field is a mistake worth showing.
+  const number = typed
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(SIGNS[currency] ?? '', '')
+    .replace(/[.,]-\s*$/, '');
+  const { value, problem } = parseTypedNumber(number, decimalsOf(currency));
+  if (problem) return { error: `amount_${problem}` };
+  return amountIsInRange(value, currency) ? { amountMinor: value } : { error: 'amount_range' };
+}
+
+/** The text that an edit form starts with, which `parseAmount` reads back to the same amount. */
+export const amountAsTyped = (amountMinor, currency) =>
+  inMajorUnits(amountMinor, currency).toFixed(decimalsOf(currency));
+
+export const formatMoney = ({ amountMinor, currency }, locale) =>
+  new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: decimalsOf(currency),
+    maximumFractionDigits: decimalsOf(currency),
+  }).format(inMajorUnits(amountMinor, currency));
