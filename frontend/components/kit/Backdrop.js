@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Layer } from './Layer';
+import { colors } from './tokens';
+
+/** Dims the app behind a sheet or a dialog. A tap outside closes it. */
+export function Backdrop({ label, onClose, style, children }) {
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Layer label={label} onClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        {children}
+      </KeyboardAvoidingView>
+    </Layer>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.backdrop },
+});

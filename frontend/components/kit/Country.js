@@ -1,0 +1,20 @@
+import { COUNTRIES } from '@driver-messaging/common/countries';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Select } from './Select';
+
+export function useCountryOptions() {
+  const { t, i18n } = useTranslation();
+  return useMemo(
+    () =>
+      COUNTRIES.map((value) => ({ value, label: t(`countries:${value}`) })).sort((a, b) =>
+        a.label.localeCompare(b.label, i18n.language),
+      ),
+    [t, i18n.language],
+  );
+}
+
+export function CountryPicker(props) {
+  const { t } = useTranslation();
+  return <Select label={t('country')} options={useCountryOptions()} {...props} />;
+}

@@ -1,0 +1,51 @@
+import { useController, useFormState } from 'react-hook-form';
+import { errorText } from '../../utils/errorText';
+import { Button } from './Button';
+import { Chips } from './Chips';
+import { Field } from './Field';
+import { Input } from './Input';
+import { Notice } from './Notice';
+
+/** Binds a control that takes `value`, `onChange` and `error` to a form from useZodForm. */
+export function FormField({ form, name, as: Control = Input, onChange, ...props }) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return (
+    <Control
+      ref={field.ref}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={(value) => {
+        field.onChange(value);
+        form.clearErrors([name, 'root']);
+        onChange?.(value);
+      }}
+      {...props}
+    />
+  );
+}
+
+export function ChipsField({ label, hint, error, options, value, onChange }) {
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Chips label={label} options={options} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+/** The form's main button, beneath any failure that belongs to no field. */
+export function SubmitButton({ form, ...props }) {
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  return (
+    <>
+      {errors.root && (
+        <Notice
+          role="alert"
+          tone="danger"
+          icon="alert-circle-outline"
+          message={errorText({ code: errors.root.message })}
+        />
+      )}
+      <Button busy={isSubmitting} {...props} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '../../utils/navigation';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { colors, size, space } from './tokens';
+
+export function Header({ title, subtitle, back, actions }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: top }]}>
+      <View style={styles.row}>
+        {back && <IconButton icon="arrow-left" label={t('back')} onPress={goBack} />}
+        <View style={styles.titles}>
+          <Text variant={back ? 'subheader' : 'header'} heading={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="caption" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.row,
+    minHeight: size.target + 2 * space.row,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+  },
+  titles: { flex: 1 },
+});

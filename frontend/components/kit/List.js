@@ -1,0 +1,28 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { space } from './tokens';
+
+const Gap = () => <View style={styles.gap} />;
+const idOf = (item) => item.id;
+
+// Newest-first lists should show a new first row, not hold the old one in place.
+const SHOW_NEW_ROWS = { disabled: true };
+
+/** A long list of cards. */
+export function List(props) {
+  return (
+    <FlashList
+      tabIndex={0}
+      keyExtractor={idOf}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={SHOW_NEW_ROWS}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gap: { height: space.row },
+  content: { padding: space.gutter },
+});

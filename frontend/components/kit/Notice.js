@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { TextButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { radius, space, tones } from './tokens';
+
+/** A tinted note within a screen, with at most one `action` ({ label, onPress }). */
+export function Notice({
+  tone = 'info',
+  icon = 'information-outline',
+  title,
+  message,
+  action,
+  style,
+  ...props
+}) {
+  const { fill, text } = tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: fill }, style]} {...props}>
+      <Icon name={icon} size={20} color={text} />
+      <View style={styles.words}>
+        {title && (
+          <Text variant="label" color={text} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        {message && (
+          <Text variant="hint" color={text}>
+            {message}
+          </Text>
+        )}
+        {action && <TextButton {...action} color={text} style={styles.action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: space.row, padding: 12, borderRadius: radius.control },
+  words: { flex: 1 },
+  title: { fontWeight: '700' },
+  action: { alignSelf: 'flex-start', marginTop: -space.xs, marginBottom: -space.row },
+});

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Header } from './Header';
+import { colors, space } from './tokens';
+
+/**
+ * A whole screen, clear of the status bar, the home bar and the keyboard. Its body scrolls, unless
+ * `scroll` is false because the body is a list. `tab` says that the tab bar lies beneath it.
+ */
+export function Screen({ scroll = true, tab, white, footer, contentStyle, children, ...header }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottom = tab ? 0 : insets.bottom;
+  const ground = { backgroundColor: white ? colors.surface : colors.page };
+  const foot = footer && (
+    <View
+      style={[styles.footer, ground]}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      enabled={!scroll}
+      keyboardVerticalOffset={-bottom}
+      style={[styles.fill, ground]}
+    >
+      {header.title ? <Header back={!tab} {...header} /> : <View style={{ height: insets.top }} />}
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            tabIndex={0}
+            bottomOffset={footerHeight + space.wide}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>
+        </>
+      ) : (
+        <>
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+          {foot}
+        </>
+      )}
+      <View style={{ height: bottom }} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, padding: space.gutter, gap: space.gutter },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.row, gap: space.sm },
+});

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
+import { Backdrop } from './Backdrop';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { colors, radius, size, space } from './tokens';
+
+/** Open while it is rendered. With `dirty` it asks before closing over what was typed. */
+export function Sheet({ title, dirty, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
+  const close = async () => {
+    if (!dirty || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Backdrop label={title} onClose={close} style={styles.backdrop}>
+      <View
+        style={[styles.sheet, { marginTop: insets.top + space.wide, paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.heading}>
+          <Text variant="subheader" heading={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={close} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.body}>{footer}</View>}
+      </View>
+    </Backdrop>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.column,
+    borderTopLeftRadius: radius.layer,
+    borderTopRightRadius: radius.layer,
+    backgroundColor: colors.surface,
+  },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.gutter },
+  title: { flex: 1 },
+  body: { paddingHorizontal: space.gutter, paddingBottom: space.gutter, gap: space.card },
+});

@@ -1,0 +1,19 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { colors, typography } from './tokens';
+
+/** `heading` is a level, for screen readers. */
+export function Text({ variant = 'body', color, center, heading, style, ...props }) {
+  return (
+    <NativeText
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      style={[styles.base, styles[variant], color && { color }, center && styles.center, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typography,
+  base: { color: colors.ink, flexShrink: 1 },
+  center: { textAlign: 'center' },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOutbox } from '../../hooks/useOutbox';
+import { formatTime } from '../../utils/clock';
+import { errorText } from '../../utils/errorText';
+import { TextButton } from './Button';
+import { Text } from './Text';
+import { colors, opacity, space } from './tokens';
+
+function describe({ status, refusal, resumesAt }, t) {
+  if (status === 'refused') return errorText(refusal);
+  return status === 'paused'
+    ? t('outbox.paused', { time: formatTime(resumesAt) })
+    : t(`outbox.${status}`);
+}
+
+/**
+ * Dims a row whose write is still in the outbox, and says beneath it why and what can be done.
+ * Without an `entry` it draws the row as it is.
+ */
+export function WaitingRow({ entry, alignEnd, detail, retryLabel, extraAction, children }) {
+  const { t } = useTranslation();
+  const outbox = useOutbox();
+  if (!entry) return children;
+  const refused = entry.status === 'refused';
+  const side = alignEnd && styles.textAtEnd;
+
+  return (
+    <View>
+      <View style={styles.dimmed}>{children}</View>
+      <View aria-live="polite" style={styles.reason}>
+        <Text variant="caption" color={refused ? colors.destructiveText : undefined} style={side}>
+          {describe(entry, t)}
+        </Text>
+        {detail && (
+          <Text variant="caption" style={side}>
+            {detail}
+          </Text>
+        )}
+      </View>
+      {entry.status !== 'sending' && (
+        <View style={[styles.actions, alignEnd && styles.actionsAtEnd]}>
+          <TextButton
+            label={refused ? t('discard') : t('cancel')}
+            onPress={() => outbox.withdraw(entry.id)}
+          />
+          {refused && extraAction && <TextButton {...extraAction} />}
+          {refused && (
+            <TextButton
+              label={retryLabel ?? t('tryAgain')}
+              onPress={() => outbox.retry(entry.id)}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { opacity: opacity.waiting },
+  reason: { paddingTop: space.xs, paddingHorizontal: space.xs },
+  textAtEnd: { textAlign: 'right' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.gutter,
+    paddingHorizontal: space.xs,
+  },
+  actionsAtEnd: { justifyContent: 'flex-end' },
+});

@@ -1,0 +1,42 @@
+import { createContext, use, useEffect, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { Toast } from '../components/kit/Toast';
+import { errorText } from '../utils/errorText';
+
+const SHOWN_MS = 5000;
+const ToastContext = createContext(null);
+
+/** Gives `show(props of a Toast)`, `showError(error)` and `hide()`. */
+export const useToast = () => use(ToastContext);
+
+export function ToastProvider({ children }) {
+  const [toast, setToast] = useState(null);
+  const actions = useMemo(
+    () => ({
+      show: setToast,
+      showError: (error) =>
+        setToast({ tone: 'danger', icon: 'alert-circle-outline', title: errorText(error) }),
+      hide: () => setToast(null),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility([toast.title, toast.message].join(' '));
+    const timer = setTimeout(actions.hide, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast, actions]);
+
+  function press() {
+    actions.hide();
+    toast.onPress?.();
+  }
+
+  return (
+    <ToastContext value={actions}>
+      {children}
+      {toast && <Toast {...toast} onPress={press} />}
+    </ToastContext>
+  );
+}

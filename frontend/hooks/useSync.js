@@ -1,0 +1,45 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { useWorkspace } from '../context/WorkspaceContext';
+import { refresh } from '../services/cache';
+import { isLive, onLive, openLiveChannel, reconnectLive } from '../services/live';
+
+// By default NetInfo polls a third party's address to see whether the internet is there.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+/** Keeps the live channel open, and after any gap sends what waits and fetches what was missed. */
+export function useSync() {
+  const { queryClient, outbox } = useWorkspace();
+
+  useEffect(() => {
+    function catchUp() {
+      outbox.flush();
+      refresh(queryClient);
+    }
+
+    let network;
+    function followNetwork({ type, isConnected }) {
+      const previous = network;
+      network = `${type} ${isConnected}`;
+      if (!previous || previous === network) return;
+      reconnectLive();
+      outbox.flush();
+    }
+
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      if (!isLive()) reconnectLive();
+      catchUp();
+    });
+    const stops = [
+      () => foreground.remove(),
+      NetInfo.addEventListener(followNetwork),
+      onLive('connect', catchUp),
+      onLive('resync', catchUp),
+      openLiveChannel(),
+    ];
+    outbox.flush();
+    return () => stops.forEach((stop) => stop());
+  }, [queryClient, outbox]);
+}

@@ -1,0 +1,2 @@
+/** Every kind of write that the outbox carries. The names are stored on phones, so they stay. */
+export const kinds = {};

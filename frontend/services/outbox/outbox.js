@@ -1,0 +1,180 @@
+import { createSignal } from '../../utils/signal';
+import { isPassing } from '../apiError';
+import { createEntries } from './entries';
+
+const FIRST_BACKOFF_MS = 1000;
+const MAX_BACKOFF_MS = 30_000;
+const MAX_SERVER_FAULTS = 4;
+
+const waitsOutAnyLimit = () => true;
+
+/**
+ * A persistent, ordered queue of writes, sent one at a time. `kinds` maps a kind's name to:
+ *
+ * - `send(payload, context)`: makes the request, which must be safe to repeat.
+ * - `settle(result, payload, context)`: puts the result in the cache, before the entry disappears.
+ * - `amend(result, payload, context)` and `withdraw(result, context)`, for creates: an entry that
+ *   is edited or deleted after it may have reached the server is sent again, to learn its row, and
+ *   then one of these corrects that row.
+ * - `lane`: waiting out a rate limit holds up only the entries of the same lane.
+ * - `waitsOut(error, entry)`: whether a 429 is waited out rather than shown. By default it is.
+ * - `holdBack(entry)`: an error code, if the user must agree before this is sent.
+ */
+export function createOutbox({ storage, kinds, context }) {
+  const changes = createSignal();
+  const refusals = createSignal();
+  const entries = createEntries(storage, publish);
+  const resumesAt = new Map();
+  let snapshot = [];
+  let failures = 0;
+  let draining = null;
+  let wokenAgain = false;
+  let stopped = false;
+  let timer;
+
+  const pauseOf = (entry) => resumesAt.get(kinds[entry.kind].lane);
+
+  function statusOf(entry) {
+    if (entry.refusal) return 'refused';
+    if (pauseOf(entry)) return 'paused';
+    return failures > 0 ? 'waiting' : 'sending';
+  }
+
+  function publish() {
+    snapshot = entries
+      .all()
+      .map((entry) => ({ ...entry, status: statusOf(entry), resumesAt: pauseOf(entry) }));
+    changes.emit();
+  }
+
+  /** Applies an attempt's outcome, unless the user changed the entry meanwhile. */
+  const conclude = (attempted, revise) =>
+    entries.change(attempted.id, (entry) =>
+      entry.revision === attempted.revision ? revise(entry) : entry,
+    );
+
+  async function refuse(attempted, { code, retryAfter }) {
+    const refusal = { code, retryAt: retryAfter ? Date.now() + retryAfter * 1000 : null };
+    const refused = await conclude(attempted, (entry) =>
+      entry.withdrawn ? null : { ...entry, refusal },
+    );
+    if (refused?.refusal) refusals.emit(refused);
+  }
+
+  async function deliver(entry, kind) {
+    let result = await kind.send(entry.payload, context);
+    if (stopped) return;
+    if (entry.withdrawn) {
+      await kind.withdraw(result, context);
+    } else {
+      if (entry.amended && kind.amend) result = await kind.amend(result, entry.payload, context);
+      await kind.settle(result, entry.payload, context);
+    }
+  }
+
+  /** Resolves to false when the server could not be reached. */
+  async function attempt(next) {
+    const kind = kinds[next.kind];
+    const question = kind.holdBack?.(next);
+    if (question) return refuse(next, { code: question }).then(() => true);
+
+    const entry = await entries.change(next.id, (stored) => ({ ...stored, tried: true }));
+    if (!entry || stopped) return true;
+    try {
+      await deliver(entry, kind);
+    } catch (error) {
+      return handleFailure(entry, kind, error);
+    }
+    if (!stopped) await conclude(entry, () => null);
+    return true;
+  }
+
+  async function handleFailure(entry, kind, error) {
+    if (isPassing(error)) return false;
+    if (error.status === 500 && entry.faults < MAX_SERVER_FAULTS) {
+      await conclude(entry, (stored) => ({ ...stored, faults: stored.faults + 1 }));
+      return false;
+    }
+    if (error.status === 429 && (kind.waitsOut ?? waitsOutAnyLimit)(error, entry)) {
+      resumesAt.set(kind.lane, Date.now() + (error.retryAfter ?? 1) * 1000);
+    } else {
+      await refuse(entry, error);
+    }
+    return true;
+  }
+
+  function nextEntry() {
+    for (const [lane, time] of resumesAt) if (time <= Date.now()) resumesAt.delete(lane);
+    return entries.all().find((entry) => !entry.refusal && !pauseOf(entry));
+  }
+
+  /** Resolves to the time until it is worth trying again. */
+  async function sendAll() {
+    await entries.ready;
+    for (let entry = nextEntry(); entry && !stopped; entry = nextEntry()) {
+      // A storage fault is treated like a network fault: the entry stays and is tried again.
+      const reached = await attempt(entry).catch(() => false);
+      failures = reached ? 0 : failures + 1;
+      if (!reached) {
+        await entries.markWaited();
+        return Math.min(FIRST_BACKOFF_MS * 2 ** (failures - 1), MAX_BACKOFF_MS);
+      }
+      publish();
+    }
+    failures = 0;
+    return Math.min(...resumesAt.values()) - Date.now();
+  }
+
+  async function drain() {
+    let wait;
+    do {
+      wokenAgain = false;
+      wait = await sendAll();
+    } while (wokenAgain);
+    draining = null;
+    if (!stopped && wait < Infinity) timer = setTimeout(flush, wait);
+  }
+
+  /** Sends what can be sent now, without waiting for the backoff. */
+  function flush() {
+    clearTimeout(timer);
+    wokenAgain = true;
+    draining ??= drain();
+    return draining;
+  }
+
+  async function changeByUser(id, revise) {
+    const outcome = await entries.change(id, (entry) =>
+      revise({ ...entry, revision: entry.revision + 1, refusal: null, faults: 0 }),
+    );
+    flush();
+    return outcome !== undefined;
+  }
+
+  return {
+    ready: entries.ready,
+    list: () => snapshot,
+    subscribe: changes.subscribe,
+    onRefusal: refusals.subscribe,
+    flush,
+
+    async add(id, kind, payload) {
+      await entries.append({ id, kind, payload, queuedAt: Date.now(), revision: 0, faults: 0 });
+      flush();
+    },
+
+    // These three resolve to false if the entry has synced meanwhile.
+    amend: (id, payload) =>
+      changeByUser(id, (entry) => ({ ...entry, payload, amended: entry.tried })),
+    withdraw: (id) =>
+      changeByUser(id, (entry) =>
+        entry.tried && kinds[entry.kind].withdraw ? { ...entry, withdrawn: true } : null,
+      ),
+    retry: (id) => changeByUser(id, (entry) => ({ ...entry, queuedAt: Date.now(), waited: false })),
+
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+    },
+  };
+}

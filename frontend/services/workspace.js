@@ -1,0 +1,27 @@
+import { createAccountStorage } from './accountStorage';
+import { createQueryClient } from './cache';
+import { OUTBOX_PREFIX } from './outbox/entries';
+import { kinds } from './outbox/kinds';
+import { createOutbox } from './outbox/outbox';
+import { currentSession, onSessionChange } from './session';
+
+let open = null;
+
+/** What the phone holds for an account. The screens and the background check share it. */
+export function workspaceOf(accountId) {
+  if (!open) {
+    const storage = createAccountStorage(accountId);
+    const queryClient = createQueryClient();
+    const outbox = createOutbox({ storage, kinds, context: { queryClient } });
+    open = { accountId, storage, queryClient, outbox };
+  }
+  return open;
+}
+
+// When a session ends by itself, unsent writes stay on the phone for that account's next sign-in.
+onSessionChange(() => {
+  if (!open || open.accountId === currentSession()?.accountId) return;
+  open.outbox.stop();
+  open.storage.erase({ except: OUTBOX_PREFIX });
+  open = null;
+});
