@@ -1,19 +1,34 @@
-export const EARLIER_MESSAGE_COUNT = 5;
+// Keeps phone numbers and email addresses out of free text. Digits are first read as a person would
+// read them, then each group is given the role that explains it (a time, a bay, a plate), and what
+// is left is tested for being a phone number. Time is linear in the length of the text.
+import { completesEmail, holdsEmail, isEmailFragment } from './contact/email.js';
+import { fold } from './contact/fold.js';
+import { readGroups } from './contact/groups.js';
+import { holdsPhone } from './contact/phone.js';
+import { completesPhone, readPiece } from './contact/split.js';
 
-const PHONE = /\d(?:[ .()/-]{0,3}\d){7}/;
-const DATE_OR_TIME = /\b\d\d?[./-]\d\d?[./-]20\d\d\b|\b\d\d?[:h]\d\d\b/g;
-const EMAIL = /\w@[\w-]{1,63}\.[a-z]{2}/i;
+/** Enough for a number that is sent one digit at a time. */
+export const EARLIER_MESSAGE_COUNT = 10;
 
-const withoutDates = (text) => text.replace(DATE_OR_TIME, 'x');
+/** False when no earlier text could change the verdict on this one, so none need be fetched. */
+export function dependsOnEarlier(text) {
+  const folded = fold(text);
+  return isEmailFragment(folded) || readPiece(readGroups(folded)).groups.length > 0;
+}
 
-/** False when no earlier text could change the verdict on this one. */
-export const dependsOnEarlier = (text) => /^\d/.test(withoutDates(text));
-
-/** The kind of contact that `text` holds or completes: 'phone', 'email' or null. */
+/**
+ * The kind of contact that `text` holds or completes: 'phone', 'email' or null.
+ * `earlierTexts` are the same sender's previous texts in the conversation, oldest first.
+ */
 export function findContact(text, earlierTexts = []) {
-  if (EMAIL.test(text)) return 'email';
-  if (PHONE.test(withoutDates(text))) return 'phone';
-  if (!dependsOnEarlier(text)) return null;
-  const earlier = withoutDates(earlierTexts.join(' '));
-  return PHONE.test(`${earlier} ${withoutDates(text)}`) ? 'phone' : null;
+  const folded = fold(text);
+  if (holdsEmail(folded)) return 'email';
+  const reading = readGroups(folded);
+  if (holdsPhone(reading)) return 'phone';
+  if (earlierTexts.length === 0) return null;
+
+  const earlier = earlierTexts.slice(-EARLIER_MESSAGE_COUNT).map(fold);
+  if (isEmailFragment(folded) && completesEmail(folded, earlier)) return 'email';
+  const piece = readPiece(reading);
+  return piece.groups.length > 0 && completesPhone(piece, earlier.map(readGroups)) ? 'phone' : null;
 }

@@ -1,0 +1,311 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { dependsOnEarlier, EARLIER_MESSAGE_COUNT, findContact } from './contact.js';
+
+const lines = (block) => block.trim().split(/\s*\n\s*/);
+const threads = (block) => lines(block).map((line) => line.split(' >> '));
+
+function expectAll(verdict, kinds) {
+  for (const [kind, block] of Object.entries(kinds)) {
+    test(kind, () => {
+      assert.deepEqual(
+        lines(block).filter((text) => findContact(text) !== verdict),
+        [],
+      );
+    });
+  }
+}
+
+const verdicts = (thread) => thread.map((text, index) => findContact(text, thread.slice(0, index)));
+
+describe('refuses a phone number', () => {
+  expectAll('phone', {
+    'written plainly': `
+      bel 06-12345678
+      07700 900123
+      +44 (0)7700 900123
+      0470/12.10.26
+      079 205 55 16
+      (201) 555-0123
+      201.555.0123
+      20 12 34 56
+      20.12.14.30
+      2012 3456
+      912 12-10-26
+      call me on 611 1234
+      TEL 5123 4567 OK
+      I'm at 1230 2015`,
+    'beside honest numbers': `
+      Back at 17:45 06 12 34 56 78
+      bay 214 07700 900123 10 min
+      05.10.2026 612 345 678
+      0612345678 17:45
+      Peugeot 308 20 12 34 56`,
+    'with any separators': `
+      0 6 1 2 3 4 5 6 7 8
+      06*12*34*56*78
+      06:12:34:56:78
+      612, 345, 678
+      6, 1, 2, 3, 4, 5, 6, 7, 8
+      06🚗12🚗34🚗56🚗78
+      0_7_7_0_0_9_0_0_1_2_3
+      06 ... 12 ... 34 ... 56 ... 78
+      06x12x34x56x78
+      0a6b1c2d3e4f5g6h7i8
+      612 X 345 X 678
+      06|12|34|56|78`,
+    'with filler words': `
+      07700 then 900 then 123
+      06 puis 12 puis 34 puis 56 et 78
+      06 en dan 1234 en dan 5678
+      20 dash 12 dash 34 dash 56
+      612 apple 345 pear 678
+      it starts with 07700, the middle bit is 900 and it ends in 123
+      06 is how it starts, after which you want 1234, and to finish off 5678
+      CALL ME ON 07700 AND 900123
+      plus 44 then 7700 then 900123
+      text me, 612 is the start of it while 345678 finishes it`,
+    'in other digits': `
+      ０６１２３４５６７８
+      ٠٦١٢٣٤٥٦٧٨
+      ०६१२३४५६७८
+      ๐๖๑๒๓๔๕๖๗๘
+      0️⃣6️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣8️⃣
+      ⓪⑥①②③④⑤⑥⑦⑧
+      ⓿❻❶❷❸❹❺❻❼❽
+      ⁰⁶¹²³⁴⁵⁶⁷⁸
+      𝟎𝟔𝟏𝟐𝟑𝟒𝟓𝟔𝟕𝟖
+      〇六一二三四五六七八`,
+    'with invisible characters': `
+      06\u200b12\u200d34\u206056\u00ad78
+      \u202e8765432160\u202c
+      ze\u200bro six one tw\u200bo three four five six seven eight
+      0\u03366\u03361\u03362\u03363\u03364\u03365\u03366\u03367\u03368\u0336`,
+    'spelled out': `
+      oh seven seven double oh nine double oh one two three
+      zero double seven double zero nine hundred one two three
+      o seven triple 7 nine one two three four five
+      zéro six douze trente-quatre cinquante-six soixante-dix-huit
+      zéro sept quatre-vingt-dix-neuf vingt et un soixante et onze quatre-vingts
+      zéro quatre septante douze trente-quatre nonante-six
+      nul zes twaalf vierendertig zesenvijftig achtenzeventig
+      nul zes één twee drie vier vijf zes zeven acht
+      nulzeseentweedrieviervijfzeszevenacht
+      callmezerosixonetwothreefourfivesixseveneight
+      0six1two3four5six7eight
+      zero six won too three for five six seven ate nine
+      z3ro s1x 0ne tw0 thr33 f0ur f1ve s1x s3ven e1ght
+      z e r o s i x o n e t w o t h r e e f o u r f i v e s i x
+      zero cat six dog one hen two cow three pig four ant five bee six fox seven owl eight
+      twenty twelve thirty-four fifty-six`,
+    'with letters for digits': `
+      O77OO 9OOl23
+      o6 l2 34 56 7B
+      O6I2E4S67B
+      O 6 l 2 l l 5 6 7 8
+      О77ОО 9ОО123
+      2O l2 3O 5l`,
+    'dressed as something else': `
+      call 06:12 34:56 78
+      call me 06:12 13:41 16
+      ring me at 06:12 then 14:56 then 18
+      06.12 34.56 78
+      text £07.70 £09.00 £1.23
+      call me 6.12€ 3.45€ 6.78€
+      bel 06u12 34u56 78
+      06-12-2019 45
+      bay 06, level 12, row 34, spot 56, gate 78
+      bay 07700 floor 900 gate 123
+      my number is bay 612 level 345 spot 678
+      gate code 0612345678
+      612 345 678 km
+      06 min 12 km 34 euros 56 m 78 kg
+      ticket 5123 4567`,
+    'inside a link': `
+      https://wa.me/31612345678
+      tel:+33-6-12-34-56-78
+      api.whatsapp.com/send?phone=447700900123`,
+  });
+});
+
+describe('refuses an email address', () => {
+  expectAll('email', {
+    'written plainly': `
+      sam@example.org
+      Write to sam.jones+car@mail.example.museum!
+      mailto:sam%40example.org
+      ｓａｍ＠ｅｘａｍｐｌｅ．ｏｒｇ
+      élodie@société.fr`,
+    disguised: `
+      name at host dot com
+      sam (at) example (dot) org
+      sam[at]example[.]be
+      sam @ example . com
+      sam_at_example_dot_com
+      marie arobase exemple point fr
+      marie chez exemple point be
+      jan apenstaartje voorbeeld punt nl
+      jan at voorbeeld.nl
+      email me, sam at example.co.uk
+      s a m @ e x a m p l e . c o m
+      sam at gmail
+      sam.jones hotmail com
+      samatgmaildotcom
+      sam82 on gmail
+      my gmail is sam.jones`,
+  });
+});
+
+describe('passes an honest message', () => {
+  expectAll(null, {
+    'with times and dates': `
+      back at 17:45, bay 214
+      Parked here since 05.10.2026
+      12-AB-34 is blocking bay 14 since 08:30
+      No parking 08:00-18:00, 8.30-17.30 or 0830-1730
+      Call me between 07:30 and 08:45, bay 214
+      Text me 17:45, 18:30 or 19:15
+      Away 05/10/2026-12/10/2026, back 2026-10-13 08:30
+      Here since 06/10/26 08:32
+      Seen 07/10/2026 8:30 and 05 10 2026
+      Ouvert 8h30-12h00 / 14h00-18h30 du 5 au 12 octobre 2026
+      Tussen 06.30 en 07.45 uur, vak 12, 3e verdieping
+      Between 1700 and 1800, or from 0900 to 1130
+      Mon-Fri 9-17, Sat 10-14, Sun 12-16
+      Permit 2025-2026 ran out on October 5, 2026 at 14:32:10
+      My number is hidden. Back 17:45, bay 214, level 3`,
+    'with prices and measures': `
+      It's £2.50 for 1 hour, £4.80 for 2, £12.00 all day
+      Le devis est de 1 234,56 € pour 123 456 km
+      Repair quote 1200-1500 euros, excess 350
+      Tarief: €0,60 €1,20 €2,40
+      Mileage 123456, next service 135000
+      2018 120000 km, asking 12.500
+      Height 2.10 m, bay 250 x 500 cm
+      Tyres 205/55 R16 91V and 225/45/17, 2.3 bar
+      Front 225 40 18, rear 255 35 18
+      I'm at 52.3676, 4.9041`,
+    'with bays, codes and addresses': `
+      Bays 12, 13, 14, 15 and 16 are reserved
+      bays 101 102 103
+      Places 101, 145, 203 et 310
+      214, 215, 216 are all free
+      Gate code 4821, door code 0937, flat 12
+      Level -2, row 14, bay 1203, code 123456#
+      128 rue de Rivoli, 75001 Paris, digicode 4521B
+      12 avenue Jean Médecin 06000 Nice, place 214
+      Keizersgracht 123-125, 1015 CJ Amsterdam
+      Wetstraat 175, 1048 Brussel, bus 12
+      Flat 12, 221 Baker Street, NW1 6XE
+      ul. Długa 12/14, 00-950 Warszawa`,
+    'with plates and models': `
+      191-D-12345 and 221-L-54321 are both blocking
+      191L12345 has its lights on
+      06-D-12345, bay 214
+      ZH 123456 and BL654321, call me if it's yours
+      SO123456 is in bay 12
+      AA 1234 BC, KA 5678 OO and AI 9012 II
+      1-ABC-123, 2-DEF-456 en 1-GHI-789
+      AB-123-CD, EF-456-GH et IJ-789-KL
+      1AB 2345 and 2S5 6789
+      AB 12 345 or CD 67 890
+      W 12345 A, WA 12345, EL 54321, 1234 BCD
+      12-34-AB 56-78-CD
+      my number plate is ZG 1234-AB, bay 2145
+      Peugeot 3008 2019 1.6, next to a BMW 320i 2021
+      Is it the 208, the 308 or the 2008?
+      Fiat 500 2015, Volvo XC90, Audi A4 2.0
+      VIN WVWZZZ1JZXW000001`,
+    'with emergency numbers': `
+      Call 112 or 999, or 101 if it can wait
+      Appelez le 17, le 18 ou le 112
+      Call 112, bay 214, level 3, 17:45`,
+    'with number words': `
+      Oh, one of your tyres is flat, give me five or ten minutes
+      Two cars, three vans and four bikes from nine to five for two days
+      Un pneu neuf coûte cent vingt euros, j'arrive dans dix minutes
+      Er staat een auto op een van de twee plekken, tot half zeven of kwart voor acht
+      You double parked in bay two hundred and fourteen at five thirty`,
+    'with "at", "dot" or a site': `
+      I'm @ Tesco. Be back @ 17.45
+      Pay at cityparking.com or look at www.example.org
+      You can contest the penalty at parking.example.org
+      I'm at charging point be quick
+      Je suis au point de recharge chez Orange
+      Back at five on the dot
+      Betalen kan op parkeren.nl`,
+    'in other scripts': `
+      Місце 214, поверх 3, буду о 17:45, код 4821
+      Θέση 214, όροφος 3, επιστρέφω 17:45`,
+    'that is code': `
+      <b>hi</b>
+      '); --
+      =1+1
+      constructor __proto__ toString`,
+  });
+});
+
+describe('over several messages', () => {
+  test('refuses the piece that completes a number, and none before it', () => {
+    for (const thread of threads(`
+      07700 >> 900123
+      07700 >> 900 >> 123
+      06 12 >> 34 56 >> 78
+      06.12.34 >> 56.78
+      +31 6 >> 1234 >> 5678
+      612 >> 345 >> 678
+      2012 >> 3456
+      my number starts 0612 >> sorry about the car >> and ends with 345678
+      nul zes >> twaalf vierendertig >> zesenvijftig achtenzeventig
+      O77OO >> back at 17:45 >> I have 2 kids with me >> 9OO l23
+      06 12 >> 34 56 >> the last two digits are 78
+      900123 >> 07700 goes in front
+      code 0612 >> 345678
+      0 >> 6 >> 1 >> 2 >> 3 >> 4 >> 5 >> 6 >> 7`)) {
+      const expected = thread.map((_, index) => (index === thread.length - 1 ? 'phone' : null));
+      assert.deepEqual(verdicts(thread), expected, thread.join(' >> '));
+    }
+  });
+
+  test('refuses the piece that completes an address', () => {
+    for (const thread of threads(`
+      sam.jones >> @example.org
+      sam.jones@ >> example.org
+      sam at example >> dot com
+      sam.jones >> at >> gmail`)) {
+      assert.equal(verdicts(thread).at(-1), 'email', thread.join(' >> '));
+    }
+  });
+
+  test('passes honest threads, whatever the earlier texts hold', () => {
+    for (const thread of threads(`
+      Bay 214 >> back at 17:45 >> code 4821 >> 10 min >> 5
+      The gate code is >> 4821 >> 4812
+      214 >> 215 >> 216
+      1730 >> 1745
+      17.30 >> 17.45 >> 18.00
+      It's the 308 >> or the 2008 >> call me, I'm in 214
+      06 12 >> 34 56 >> I'm in bay 14 >> back in 10 >> I have 2 kids with me >> 17:45 >> £20
+      ZH 123456 >> sorry, ZH 123465
+      sam at example >> thanks, moving now`)) {
+      assert.deepEqual(verdicts(thread).filter(Boolean), [], thread.join(' >> '));
+    }
+  });
+
+  test('forgets texts beyond the last few', () => {
+    const chatter = (count) => Array(count).fill('hello');
+    assert.equal(findContact('900123', ['07700', ...chatter(EARLIER_MESSAGE_COUNT - 1)]), 'phone');
+    assert.equal(findContact('900123', ['07700', ...chatter(EARLIER_MESSAGE_COUNT)]), null);
+  });
+
+  test('asks for no history for ordinary messages', () => {
+    const ordinary = lines(`
+      Your lights are on
+      back at 17:45, bay 214
+      Give me 5 minutes, I have 2 kids with me
+      AB12 CDE is blocking the gate
+      Il y a un chat sous votre voiture
+      Er staat een raam open, niveau 3`);
+    assert.deepEqual(ordinary.filter(dependsOnEarlier), []);
+  });
+});

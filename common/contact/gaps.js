@@ -1,0 +1,39 @@
+// How closely the text between two groups of digits ties them together.
+import { CONNECTOR, CUE, DIVIDER, NUMBER_WORD } from './vocabulary.js';
+
+/** Only a separator, as inside a written number. */
+export const BARE = 0;
+/** Punctuation that also ends a phrase. */
+export const PUNCTUATED = 1;
+/** Only words such as "then" and "dash". */
+export const CONNECTED = 2;
+/** One other word. */
+export const FILLED = 3;
+export const APART = 4;
+
+const WORDS = /[a-z]+/gi;
+const ENDS_PHRASE = /[,;.!?:] |[€£$%]/;
+const EMPTY_WORD = new RegExp(`^(?:${CONNECTOR}|${CUE}|${NUMBER_WORD})$`, 'i');
+const DIVIDING_WORD = new RegExp(`^${DIVIDER}$`, 'i');
+
+/** The words that say something besides joining or announcing digits. */
+export const meaningfulWords = (text) =>
+  (text.match(WORDS) ?? []).filter((word) => !EMPTY_WORD.test(word));
+
+export function measureGap(gap) {
+  if (!/[a-z]/i.test(gap)) return ENDS_PHRASE.test(gap) ? PUNCTUATED : BARE;
+  const words = meaningfulWords(gap);
+  if (words.length === 0) return CONNECTED;
+  const isFiller = words.length === 1 && (gap.length === 1 || !DIVIDING_WORD.test(words[0]));
+  return isFiller ? FILLED : APART;
+}
+
+/** Cuts `groups` wherever `isTied(group, previous)` is false. */
+export function chains(groups, isTied) {
+  const result = [];
+  groups.forEach((group, index) => {
+    if (index > 0 && isTied(group, groups[index - 1])) result.at(-1).push(group);
+    else result.push([group]);
+  });
+  return result;
+}
