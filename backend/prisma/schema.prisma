@@ -1,5 +1,5 @@
 // The tables. Times always come from the server process, so no column defaults to now().
-// What Prisma cannot express (functions, partial indexes) is in the migrations beside this file.
+// What Prisma cannot express is beside this file: partial indexes in migrations/, and functions/.
 
 generator client {
   provider   = "prisma-client-js"
@@ -18,6 +18,8 @@ model User {
   email               String?   @unique
   nickname            String?
   country             String?
+  /// The language of the mail that the account gets.
+  language            String    @default("en")
   notifyMessages      Boolean   @default(true)
   notifyReminders     Boolean   @default(true)
   emailWhenUnread     Boolean   @default(true)
@@ -45,13 +47,16 @@ model User {
 }
 
 model SignInCode {
-  id        String   @id @default(uuid()) @db.Uuid
-  emailHash String
+  emailHash String   @id
   codeHash  String
   tries     Int      @default(0)
-  createdAt DateTime @db.Timestamptz(3)
+  expiresAt DateTime @db.Timestamptz(3)
+}
 
-  @@index([emailHash])
+/// One row, which ties the database to the secret that its sessions and documents depend on.
+model Installation {
+  id                Int    @id
+  secretFingerprint String
 }
 
 model Session {
@@ -61,6 +66,8 @@ model Session {
   generation  Int      @default(0)
   createdAt   DateTime @db.Timestamptz(3)
   refreshedAt DateTime @db.Timestamptz(3)
+  /// When the last few rotations happened, in ms, which tells a lost reply from a stolen token.
+  rotations   Json
 
   user   User    @relation(fields: [userId], references: [id], onDelete: Cascade)
   device Device?

@@ -1,0 +1,53 @@
+import { PrismaPg } from '@prisma/adapter-pg';
+import pg from 'pg';
+import { OperatorError } from '../../utils/OperatorError.js';
+import { SECOND } from '../../utils/time.js';
+
+const OLDEST_VERSION = 15;
+
+export const connectionOptions = (settings) => ({
+  connectionString: settings.DATABASE_URL,
+  connectionTimeoutMillis: 10 * SECOND,
+  keepAlive: true,
+  // Prisma's adapter reads and writes times as if the session were in UTC.
+  options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+});
+
+async function checkServer(pool) {
+  const { rows } = await pool.query('SHOW server_version').catch((error) => {
+    throw new OperatorError(
+      `Cannot use the database in DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  if (parseInt(rows[0].server_version, 10) < OLDEST_VERSION) {
+    throw new OperatorError(`DATABASE_URL needs PostgreSQL ${OLDEST_VERSION} or later.`);
+  }
+}
+
+export async function openPostgres(settings, log) {
+  const pool = new pg.Pool({ ...connectionOptions(settings), max: 16 });
+  // Unhandled, either error would end the process. The query that was running fails by itself.
+  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+  await checkServer(pool).catch(async (error) => {
+    await pool.end();
+    throw error;
+  });
+
+  const statementNames = new Map();
+  async function sql(text, values) {
+    if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
+    return (await pool.query({ name: statementNames.get(text), text, values })).rows;
+  }
+
+  async function withConnection(work) {
+    const client = await pool.connect();
+    try {
+      return await work((script) => client.query(script));
+    } finally {
+      client.release();
+    }
+  }
+
+  return { adapter: new PrismaPg(pool), sql, withConnection, lanes: 3, close: () => pool.end() };
+}

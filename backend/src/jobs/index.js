@@ -1,0 +1,28 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { purgeDeletedAccounts } from '../services/leaving.js';
+import { sendUnreadMails } from '../services/unreadMail.js';
+import { MINUTE, SECOND } from '../utils/time.js';
+import { removeExpiredRows, vacuumEmbedded } from './housekeeping.js';
+
+/** Each job keeps its state in the database, and is safe to run on every server at once. */
+export const JOBS = [
+  { run: sendUnreadMails, every: 5 * SECOND },
+  { run: purgeDeletedAccounts, every: 30 * SECOND },
+  { run: removeExpiredRows, every: 10 * MINUTE },
+  { run: vacuumEmbedded, every: 10 * MINUTE },
+];
+
+/** Runs each job now and then at its interval. Returns a function that waits for them to stop. */
+export function startJobs(ctx) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const loops = JOBS.map(async ({ run, every }) => {
+    do {
+      await run(ctx, signal).catch((err) => ctx.log.error({ err, job: run.name }, 'job failed'));
+    } while (await pause(every, true, { signal }).catch(() => false));
+  });
+  return () => {
+    stopping.abort();
+    return Promise.all(loops);
+  };
+}

@@ -1,0 +1,19 @@
+import { Refusal } from '@driver-messaging/common/errors';
+import { toRefusal } from '../utils/failures.js';
+
+export function unknownRoute() {
+  throw new Refusal('not_found');
+}
+
+// Express and its body parser mark what is the caller's fault with a 4xx status.
+function fromExpress(error) {
+  if (error instanceof Refusal || !(error.status >= 400 && error.status < 500)) return error;
+  return new Refusal({ 404: 'not_found', 413: 'body_too_large' }[error.status] ?? 'malformed');
+}
+
+export const answerError = (log) => (error, _req, res, _next) => {
+  const { status, code, message, field, retryAfter } = toRefusal(fromExpress(error), log);
+  if (res.headersSent) return res.destroy();
+  if (retryAfter) res.set('Retry-After', String(retryAfter));
+  res.status(status).json({ code, message, field });
+};

@@ -1,0 +1,33 @@
+import abuse from './abuse.js';
+import account from './account.js';
+import auth from './auth.js';
+import conversations from './conversations.js';
+import health from './health.js';
+import vehicles from './vehicles.js';
+
+const GROUPS = {
+  conversations,
+  auth,
+  account,
+  vehicles,
+  abuse,
+  health,
+};
+
+/**
+ * Every route. Express, the OpenAPI document and the leak test are all built from this list.
+ *
+ * route    "METHOD /path". An `:id` that is no UUID is a 404.
+ * open     True if it needs no session.
+ * query    The schema of the query string, and `body` that of a JSON body.
+ * form     The schema of a multipart body, which the handler reads itself.
+ * reply    The schema of the JSON reply, sent with `status` or 200. With none, the reply is a 204.
+ * raw      The content type, when the handler writes the reply itself.
+ * handle   Gets { ctx, caller, id, query, body, req, res } and calls a service.
+ */
+export const ROUTES = Object.entries(GROUPS).flatMap(([group, routes]) =>
+  routes.map((entry) => {
+    const [method, path] = entry.route.split(' ');
+    return { ...entry, group, method: method.toLowerCase(), path };
+  }),
+);

@@ -1,0 +1,14 @@
+import jwt from 'jsonwebtoken';
+
+/** Each purpose has its own key, so a token made for one is worthless for another. */
+export const signToken = (ctx, purpose, claims, options) =>
+  jwt.sign(claims, ctx.secrets.key(purpose), { algorithm: 'HS256', ...options });
+
+/** The token's claims, or null if it is forged, expired or no token at all. */
+export function readToken(ctx, purpose, token) {
+  try {
+    return jwt.verify(token, ctx.secrets.key(purpose), { algorithms: ['HS256'] });
+  } catch {
+    return null;
+  }
+}

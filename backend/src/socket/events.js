@@ -1,0 +1,22 @@
+import { deliveryReceipt, liveMessage } from '@driver-messaging/common/schemas/messaging';
+import { markDelivered } from '../services/receipts.js';
+import { sendMessage } from '../services/sending.js';
+
+/** What an app may ask over the live channel. Each runs the same service as its HTTP route. */
+export const CLIENT_EVENTS = new Map(
+  Object.entries({
+    send: {
+      schema: liveMessage,
+      handle: async (ctx, caller, input, socket) => ({
+        message: await sendMessage(ctx, caller, input, socket),
+      }),
+    },
+    delivered: {
+      schema: deliveryReceipt,
+      handle: async (ctx, caller, input) => {
+        await markDelivered(ctx, caller, input);
+        return {};
+      },
+    },
+  }),
+);

@@ -1,0 +1,63 @@
+import { findLiveSessionIds } from '../services/sessions.js';
+import { openRelay } from './relay.js';
+
+const END_SESSIONS = 'end sessions';
+const NOBODY = new Set();
+
+/**
+ * Where services publish live events. Each account has one room, which a connection joins only
+ * through its session. On PostgreSQL the relay repeats events to the other servers' hubs.
+ */
+export async function openHub(ctx, { serving }) {
+  const rooms = new Map();
+  const roomOf = (userId) => rooms.get(userId) ?? NOBODY;
+
+  function deliver([userId, event, payload], origin) {
+    for (const socket of roomOf(userId)) {
+      if (event !== END_SESSIONS) {
+        if (socket !== origin) socket.emit(event, payload);
+      } else if (!payload || payload === socket.data.sessionId) {
+        socket.disconnect(true);
+      }
+    }
+  }
+
+  async function catchUp() {
+    const sockets = [...rooms.values()].flatMap((room) => [...room]);
+    const live = await findLiveSessionIds(
+      ctx,
+      sockets.map((socket) => socket.data.sessionId),
+    );
+    for (const socket of sockets) {
+      if (live.has(socket.data.sessionId)) socket.emit('resync', {});
+      else socket.disconnect(true);
+    }
+  }
+
+  const relay = ctx.settings.DATABASE_URL
+    ? await openRelay(ctx, { serving, onEvent: deliver, onGap: catchUp })
+    : null;
+
+  /** `origin` is the connection that caused the event, which has its own reply instead. */
+  function publish(userId, event, payload, origin) {
+    deliver([userId, event, payload], origin);
+    relay?.forward([userId, event, payload]);
+  }
+
+  return {
+    publish,
+    /** Ends the connections of one session, or with no `sessionId` those of the whole account. */
+    disconnect: (userId, sessionId) => publish(userId, END_SESSIONS, sessionId),
+    connectionCount: (userId) => roomOf(userId).size,
+    join(socket) {
+      const { userId } = socket.data;
+      rooms.set(userId, (rooms.get(userId) ?? new Set()).add(socket));
+    },
+    leave(socket) {
+      const room = roomOf(socket.data.userId);
+      room.delete(socket);
+      if (room.size === 0) rooms.delete(socket.data.userId);
+    },
+    close: async () => relay?.close(),
+  };
+}

@@ -1,0 +1,56 @@
+const MAX_BATCH_SIZE = 128;
+
+/**
+ * Lets calls that arrive together share one run of `run(items)`, which returns a result for each.
+ * Nothing waits for a batch to fill: a call leaves in the same turn of the event loop if a lane is
+ * free. Items that share a key never run together, and keep their order.
+ */
+export function createBatcher({ run, keysOf, lanes }) {
+  const running = new Set();
+  let waiting = [];
+  let freeLanes = lanes;
+  let scheduled = false;
+
+  function takeBatch() {
+    const taken = new Set(running);
+    const batch = [];
+    waiting = waiting.filter((call) => {
+      const stays = batch.length === MAX_BATCH_SIZE || call.keys.some((key) => taken.has(key));
+      for (const key of call.keys) taken.add(key);
+      if (!stays) batch.push(call);
+      return stays;
+    });
+    return batch;
+  }
+
+  async function dispatch() {
+    scheduled = false;
+    const batch = takeBatch();
+    if (batch.length === 0) return;
+    const keys = batch.flatMap((call) => call.keys);
+    for (const key of keys) running.add(key);
+    freeLanes -= 1;
+    if (batch.length === MAX_BATCH_SIZE) schedule();
+    try {
+      const results = await run(batch.map((call) => call.item));
+      batch.forEach((call, index) => call.resolve(results[index]));
+    } catch (error) {
+      for (const call of batch) call.reject(error);
+    }
+    for (const key of keys) running.delete(key);
+    freeLanes += 1;
+    schedule();
+  }
+
+  function schedule() {
+    if (scheduled || freeLanes === 0 || waiting.length === 0) return;
+    scheduled = true;
+    setImmediate(dispatch);
+  }
+
+  return (item) =>
+    new Promise((resolve, reject) => {
+      waiting.push({ item, keys: keysOf(item), resolve, reject });
+      schedule();
+    });
+}

@@ -1,0 +1,42 @@
+import { Refusal } from '@driver-messaging/common/errors';
+import { id, instant } from '@driver-messaging/common/schemas/base';
+import { z } from 'zod';
+
+const KEY_SCHEMAS = { id, createdAt: instant, listedAt: instant, date: z.iso.date() };
+
+/** The values of `keys` in the last row of the previous page, or undefined for the first page. */
+export function readCursor(cursor, keys) {
+  if (!cursor) return undefined;
+  const values = Buffer.from(cursor, 'base64url').toString().split('|');
+  const valid = keys.every((key, index) => KEY_SCHEMAS[key].safeParse(values[index]).success);
+  if (!valid) throw new Refusal('invalid', { field: 'cursor' });
+  return values;
+}
+
+/** Makes `{ items, next }` from up to `limit + 1` rows in descending order of `keys`. */
+export function toPage(rows, { limit, keys, view }) {
+  const last = rows.length > limit && rows[limit - 1];
+  const position = last && keys.map((key) => last[key].toJSON?.() ?? last[key]).join('|');
+  return {
+    items: rows.slice(0, limit).map(view),
+    next: last ? Buffer.from(position).toString('base64url') : null,
+  };
+}
+
+const before = ([key, ...keys], [value, ...values]) =>
+  keys.length === 0
+    ? { [key]: { lt: value } }
+    : { [key]: { lte: value }, OR: [{ [key]: { lt: value } }, before(keys, values)] };
+
+/** One page of a Prisma model, newest first. */
+export async function findPage(model, { cursor, limit }, options) {
+  const { where, include, view, keys = ['createdAt', 'id'] } = options;
+  const position = readCursor(cursor, keys);
+  const rows = await model.findMany({
+    where: position ? { AND: [where, before(keys, position)] } : where,
+    include,
+    orderBy: keys.map((key) => ({ [key]: 'desc' })),
+    take: limit + 1,
+  });
+  return toPage(rows, { limit, keys, view });
+}
