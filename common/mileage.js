@@ -6,10 +6,10 @@ export const parseOdometer = (typed) => parseTypedNumber(typed.replace(/km\s*$/i
 
 /**
  * The reading before `reading` by date, if that one is higher. On a shared date the one entered
- * first counts as earlier, so `reading` needs its `createdAt`.
+ * first counts as earlier, and a `reading` with no `createdAt` yet is the last of its day.
  */
 export function higherEarlierReading(reading, others) {
-  const [previous] = others.filter((other) => newestFirst(reading, other) < 0).sort(newestFirst);
+  const [previous] = others.filter((other) => newestFirst(reading, other) <= 0).sort(newestFirst);
   return previous?.odometerKm > reading.odometerKm ? previous : null;
 }
 

@@ -26,7 +26,7 @@ test('a reading below the one before it by date names that one', () => {
 
 test('on one day, the reading entered first is the earlier one', () => {
   const evening = reading('2026-07-01', 50200);
-  assert.equal(higherEarlierReading(reading('2026-07-01', 49000), [july]), july);
+  assert.equal(higherEarlierReading({ date: '2026-07-01', odometerKm: 49000 }, [july]), july);
   assert.equal(higherEarlierReading(july, [july, evening]), null);
 });
 

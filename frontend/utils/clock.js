@@ -6,7 +6,7 @@ const DAYS_NAMED_BY_WEEKDAY = 6;
 const formatters = new Map();
 
 // Building a formatter is slow on Hermes, and a list formats every row.
-function format(instant, options) {
+export function format(instant, options) {
   const key = JSON.stringify([formatLocale(), new Date().getTimezoneOffset(), options]);
   if (!formatters.has(key)) formatters.set(key, new Intl.DateTimeFormat(formatLocale(), options));
   return formatters.get(key).format(new Date(instant));

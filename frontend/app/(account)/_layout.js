@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router';
 import { WorkspaceProvider } from '../../context/WorkspaceContext';
 import { useSession } from '../../context/SessionContext';
+import { useGarageUpkeep } from '../../hooks/useGarageUpkeep';
 import { useSync } from '../../hooks/useSync';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
 function SignedIn() {
   useSync();
+  useGarageUpkeep();
   return <Stack screenOptions={{ headerShown: false }} />;
 }
 

@@ -1,7 +1,1 @@
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/kit';
-
-export default function Tab() {
-  const { t } = useTranslation();
-  return <Screen tab title={t('tabs.garage')} />;
-}
+export { GarageScreen as default } from '../../../components/garage/GarageScreen';

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { photograph, pickFile, pickPhoto } from '../../services/garage/pickers';
+import { openSystemSettings } from '../../services/notificationPermission';
+import { formatSize } from '../../utils/garageFormat';
+import { layout } from '../garage/layout';
+import { Card, Field, Icon, Notice, radius, space, Text } from '../kit';
+import { Thumbnail } from './Thumbnail';
+
+const SOURCES = [
+  { name: 'camera', icon: 'camera-outline', pick: photograph },
+  { name: 'library', icon: 'image-outline', pick: pickPhoto },
+  { name: 'file', icon: 'file-outline', pick: pickFile },
+];
+
+function Picked({ file }) {
+  const isImage = file.mimeType?.startsWith('image/');
+  return (
+    <Card style={layout.line}>
+      <Thumbnail isPdf={!isImage} source={isImage && { uri: file.uri }} style={styles.picture} />
+      <View style={layout.fill}>
+        <Text variant="label" numberOfLines={2}>
+          {file.name}
+        </Text>
+        {file.size > 0 && <Text variant="hint">{formatSize(file.size)}</Text>}
+      </View>
+    </Card>
+  );
+}
+
+/** A file from the camera, the photo library or the file picker. One failing leaves the others. */
+export function FileField({ value, onChange, disabled, ...field }) {
+  const { t } = useTranslation('garage');
+  const [failed, setFailed] = useState(null);
+  const settings = openSystemSettings && {
+    label: t('kit:permission.openSettings'),
+    onPress: openSystemSettings,
+  };
+
+  async function choose({ name, pick }) {
+    setFailed(null);
+    const file = await pick().catch(() => setFailed(name));
+    if (file) onChange(file);
+  }
+
+  return (
+    <Field {...field}>
+      <View style={layout.columns}>
+        {SOURCES.map((source) => (
+          <Card
+            key={source.name}
+            disabled={disabled}
+            style={styles.source}
+            onPress={() => choose(source)}
+          >
+            <Icon name={source.icon} size={26} />
+            <Text variant="label" center>
+              {t(`documents.sources.${source.name}`)}
+            </Text>
+          </Card>
+        ))}
+      </View>
+      {failed && (
+        <Notice
+          role="alert"
+          tone="warning"
+          message={t(`documents.sourceFailed.${failed}`)}
+          action={failed === 'camera' && settings}
+        />
+      )}
+      {value && <Picked file={value} />}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { flex: 1, alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  picture: { width: 56, height: 56, borderRadius: radius.chip },
+});

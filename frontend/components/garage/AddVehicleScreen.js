@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '../../context/SessionContext';
+import { useToast } from '../../context/ToastContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useVehicleActions } from '../../hooks/useVehicleActions';
+import { useZodForm } from '../../hooks/useZodForm';
+import { vehicleAddForm } from '../../utils/garageForms';
+import { goBack } from '../../utils/navigation';
+import { Button, FormField, Notice, PlateField, Screen, SubmitButton, TextButton } from '../kit';
+import { DateField } from './DateField';
+import { DetailFields } from './DetailFields';
+import { PlateTaken } from './PlateTaken';
+import { recordAsTyped, usePlateLookup } from './usePlateLookup';
+import { useTestReminderOffer } from './useTestReminderOffer';
+
+export function AddVehicleScreen() {
+  const { t } = useTranslation('garage');
+  const toast = useToast();
+  const { add } = useVehicleActions();
+  const offerTestReminder = useTestReminderOffer();
+  const form = useZodForm(vehicleAddForm, {
+    plate: '',
+    country: useSession()?.country,
+    ...recordAsTyped(),
+  });
+  const country = useWatch({ control: form.control, name: 'country' });
+  const { stage, lookUp, restart, skip } = usePlateLookup(form);
+  const [taken, setTaken] = useState(null);
+  const detailed = stage !== 'plate' && stage !== 'looking';
+  const allowLeaving = useLeaveGuard(detailed && !taken);
+
+  function changePlate() {
+    setTaken(null);
+    restart();
+  }
+
+  async function save({ testDue, ...values }) {
+    try {
+      const vehicle = await add({ ...values, source: stage === 'found' ? 'registry' : 'manual' });
+      allowLeaving();
+      goBack();
+      toast.show({ title: t('vehicle.added', { plate: vehicle.plate }) });
+      if (testDue) offerTestReminder(vehicle, testDue).catch(toast.showError);
+    } catch (error) {
+      if (error.code !== 'plate_claimed') throw error;
+      setTaken(values);
+    }
+  }
+
+  function footer() {
+    if (taken) return <PlateTaken plate={taken.plate} country={taken.country} />;
+    return detailed ? (
+      <SubmitButton form={form} label={t('vehicle.save')} onPress={form.submit(save)} />
+    ) : (
+      <Button
+        icon="magnify"
+        label={t('vehicle.lookUp')}
+        busy={stage === 'looking'}
+        onPress={lookUp}
+      />
+    );
+  }
+
+  return (
+    <Screen white title={t('vehicle.add')} footer={footer()}>
+      <FormField
+        form={form}
+        name="plate"
+        as={PlateField}
+        autoFocus
+        hint={t(detailed ? 'vehicle.claimHint' : 'vehicle.plateHint')}
+        country={country}
+        returnKeyType="search"
+        onSubmitEditing={detailed ? undefined : lookUp}
+        onChange={changePlate}
+        onCountryChange={(chosen) => {
+          form.setValue('country', chosen);
+          changePlate();
+        }}
+      />
+      {stage === 'looking' && <TextButton label={t('vehicle.byHand')} onPress={skip} />}
+      {stage === 'found' && (
+        <Notice role="status" tone="success" icon="check" message={t('vehicle.found')} />
+      )}
+      {stage === 'missed' && <Notice role="status" message={t('vehicle.missed')} />}
+      {detailed && (
+        <>
+          <DetailFields form={form} />
+          <FormField
+            form={form}
+            name="testDue"
+            as={DateField}
+            optional
+            label={t('vehicle.testDue')}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

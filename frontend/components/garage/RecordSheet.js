@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '../../context/DialogContext';
+import { useToast } from '../../context/ToastContext';
+import { useWriter } from '../../hooks/useRecords';
+import { colors, Sheet, SubmitButton, TextButton } from '../kit';
+
+/**
+ * The form that adds a reminder, reading or expense, or edits and deletes a `row`.
+ * `beforeSave(values)` can hold a save back by resolving to false.
+ */
+export function RecordSheet({ resource, vehicleId, row, form, beforeSave, onClose, children }) {
+  const { t } = useTranslation('garage');
+  const confirm = useConfirm();
+  const toast = useToast();
+  const writer = useWriter(resource);
+
+  async function save(values) {
+    if ((await beforeSave?.(values)) === false) return;
+    await (row ? writer.update(row, values) : writer.create({ vehicleId, ...values }));
+    onClose();
+  }
+
+  async function remove() {
+    const agreed = await confirm({
+      icon: 'trash-can-outline',
+      title: t(`${resource}.deleteQuestion`),
+      message: t('cannotUndo'),
+      confirmLabel: t('kit:delete'),
+      destructive: true,
+    });
+    if (agreed) await writer.remove(row).then(onClose, toast.showError);
+  }
+
+  return (
+    <Sheet
+      title={t(row ? `${resource}.edit` : `${resource}.add`)}
+      dirty={form.formState.isDirty}
+      footer={<SubmitButton form={form} label={t('kit:save')} onPress={form.submit(save)} />}
+      onClose={onClose}
+    >
+      {children}
+      {row && (
+        <TextButton
+          label={t(`${resource}.delete`)}
+          color={colors.destructiveText}
+          onPress={remove}
+        />
+      )}
+    </Sheet>
+  );
+}

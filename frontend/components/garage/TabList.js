@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, EmptyState, List, QueryState, space } from '../kit';
+import { layout } from './layout';
+
+/** A tab's list, its empty, loading and error states, and the button that adds to it. */
+export function TabList({ resource, icon, query, header, onAdd, ...list }) {
+  const { t } = useTranslation('garage');
+  const empty = query.data ? (
+    <EmptyState icon={icon} title={t(`${resource}.empty`)} hint={t(`${resource}.emptyHint`)} />
+  ) : (
+    <QueryState query={query} />
+  );
+  return (
+    <>
+      <List
+        ListHeaderComponent={header ? <View style={layout.listHeader}>{header}</View> : null}
+        ListEmptyComponent={empty}
+        {...list}
+      />
+      <Button icon="plus" label={t(`${resource}.add`)} style={styles.add} onPress={onAdd} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  add: { marginHorizontal: space.gutter, marginVertical: space.row },
+});

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../kit';
+
+/** The arrangements that the garage's cards and forms share. */
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.row },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  spread: { justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', gap: space.row },
+  stack: { gap: space.row },
+  listHeader: { gap: space.row, marginBottom: space.row },
+});

@@ -1,0 +1,59 @@
+import { LEAD_DAYS, REMINDER_TYPES } from '@driver-messaging/common/reminders';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useZodForm } from '../../hooks/useZodForm';
+import { canScheduleAlerts } from '../../services/garage/reminderAlerts';
+import { reminderForm } from '../../utils/garageForms';
+import { DateField } from '../garage/DateField';
+import { optionsOf } from '../garage/options';
+import { RecordSheet } from '../garage/RecordSheet';
+import { ChipsField, FormField } from '../kit';
+
+/** Without a `vehicleId`, the reminder can only be the licence's. */
+export function ReminderSheet({ vehicleId, row, onClose }) {
+  const { t } = useTranslation('garage');
+  const { ask } = useNotificationPermission();
+  const form = useZodForm(reminderForm(vehicleId), {
+    type: row?.type ?? (vehicleId ? 'test' : 'licence'),
+    title: row?.title ?? '',
+    dueDate: row?.dueDate ?? '',
+    leadDays: row?.leadDays ?? 7,
+  });
+  const type = useWatch({ control: form.control, name: 'type' });
+  const leads = LEAD_DAYS.map((days) => ({
+    value: days,
+    label: days ? t('reminders.days', { days }) : t('reminders.onTheDay'),
+  }));
+
+  return (
+    <RecordSheet
+      resource="reminders"
+      row={row}
+      form={form}
+      beforeSave={() => void (canScheduleAlerts && ask())}
+      onClose={onClose}
+    >
+      {vehicleId && (
+        <FormField
+          form={form}
+          name="type"
+          as={ChipsField}
+          label={t('type')}
+          options={optionsOf(REMINDER_TYPES, 'reminders.types', t)}
+          onChange={(chosen) => chosen !== 'custom' && form.setValue('title', '')}
+        />
+      )}
+      {type === 'custom' && <FormField form={form} name="title" label={t('title')} />}
+      <FormField form={form} name="dueDate" as={DateField} label={t('reminders.dueDate')} />
+      <FormField
+        form={form}
+        name="leadDays"
+        as={ChipsField}
+        label={t('reminders.lead')}
+        hint={t(canScheduleAlerts ? 'reminders.leadHint' : 'reminders.leadHintInBrowser')}
+        options={leads}
+      />
+    </RecordSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { api, getAll } from '../api';
+import { asFormPart } from './documentFiles';
+import { remove } from './remove';
+
+// As long as the server waits for a request's body.
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+export const documentsQuery = (vehicleId) => ({
+  queryKey: ['documents', vehicleId],
+  queryFn: () => getAll(`/vehicles/${vehicleId}/documents`),
+});
+
+export const getDocumentLink = (id) => api.get(`/documents/${id}/link`);
+export const deleteDocument = (id) => remove(`/documents/${id}`);
+
+export function uploadDocument(vehicleId, { file, ...fields }, { onProgress, signal }) {
+  const body = new FormData();
+  Object.entries(fields).forEach(([name, value]) => body.append(name, value));
+  body.append('file', asFormPart(file));
+  return api.post(`/vehicles/${vehicleId}/documents`, body, {
+    // Otherwise axios labels the body as URL-encoded on a phone, which Android refuses to send.
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: UPLOAD_TIMEOUT_MS,
+    signal,
+    onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
+  });
+}

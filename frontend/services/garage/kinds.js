@@ -1,0 +1,61 @@
+// The garage's writes, for the outbox. Each payload is the whole record as it should become.
+// Records are named by clientId, which the server accepts, so a write can follow an unsent create.
+import { api } from '../api';
+import {
+  cachedRecords,
+  cacheRecord,
+  listPath,
+  recordsQuery,
+  RESOURCES,
+  uncacheRecord,
+} from './records';
+import { remove } from './remove';
+
+const lane = 'garage';
+
+function writesOf(resource) {
+  const pathOf = ({ clientId }) => `/${resource}/${clientId}`;
+  const keep = (saved, _record, { queryClient }) => cacheRecord(queryClient, resource, saved);
+  const forget = (record, { queryClient }) => uncacheRecord(queryClient, resource, record);
+
+  return {
+    [`${resource}.create`]: {
+      lane,
+      send: (record) => api.post(listPath(resource, record.vehicleId), record),
+      amend: (saved, record) => api.patch(pathOf(saved), record),
+      settle: keep,
+      withdraw: (saved, context) => remove(pathOf(saved)).then(() => forget(saved, context)),
+    },
+    [`${resource}.update`]: {
+      lane,
+      send: (record) => api.patch(pathOf(record), record),
+      settle: keep,
+    },
+    [`${resource}.delete`]: {
+      lane,
+      send: (record) => remove(pathOf(record)),
+      settle: (_nothing, record, context) => forget(record, context),
+    },
+  };
+}
+
+const writes = Object.assign({}, ...RESOURCES.map(writesOf));
+
+/** The payload is the next reminder, and its `renews` is the clientId of the one that is done. */
+const renewal = {
+  ...writes['reminders.create'],
+  send: (next) => api.post(`/reminders/${next.renews}/renew`, next),
+  async settle(saved, { renews }, { queryClient }) {
+    const cached = cachedRecords(queryClient.getQueryData(recordsQuery('reminders').queryKey));
+    const renewed = cached.find(({ clientId }) => clientId === renews);
+    if (renewed) await cacheRecord(queryClient, 'reminders', { ...renewed, state: 'done' });
+    await cacheRecord(queryClient, 'reminders', saved);
+  },
+  async withdraw(saved, { queryClient }) {
+    const reopened = await api.delete(`/reminders/${saved.renewsId}/renew`);
+    await uncacheRecord(queryClient, 'reminders', saved);
+    await cacheRecord(queryClient, 'reminders', reopened);
+  },
+};
+
+export const garageKinds = { ...writes, 'reminders.renew': renewal };

@@ -1,0 +1,47 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { i18n } from '../i18n';
+import { currentSession, onSessionChange } from '../session';
+
+const CHANNEL_ID = 'reminders';
+
+export const canScheduleAlerts = true;
+
+let scheduled = null;
+let lastTurn = Promise.resolve();
+
+async function replaceAll(alerts) {
+  const plan = JSON.stringify(alerts);
+  if (plan === scheduled) return;
+  scheduled = null;
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name: i18n.t('garage:tabs.reminders'),
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  for (const { at, title, body, url } of alerts) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, sound: true, data: { url } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: at,
+        channelId: CHANNEL_ID,
+      },
+    });
+  }
+  scheduled = plan;
+}
+
+/**
+ * Makes `alerts` ({ at, title, body, url }) the phone's only scheduled notifications. iOS refuses
+ * while it has no permission; the plan is then not remembered, so the next call tries again.
+ */
+export function scheduleAlerts(alerts) {
+  lastTurn = lastTurn.then(() => replaceAll(alerts)).catch(() => {});
+}
+
+onSessionChange(() => {
+  if (!currentSession()) scheduleAlerts([]);
+});
