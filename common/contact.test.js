@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import fc from 'fast-check';
 import { dependsOnEarlier, EARLIER_MESSAGE_COUNT, findContact } from './contact.js';
 
 const lines = (block) => block.trim().split(/\s*\n\s*/);
@@ -32,6 +33,7 @@ describe('refuses a phone number', () => {
       20.12.14.30
       2012 3456
       912 12-10-26
+      (201) 365-2522
       call me on 611 1234
       TEL 5123 4567 OK
       I'm at 1230 2015`,
@@ -40,7 +42,10 @@ describe('refuses a phone number', () => {
       bay 214 07700 900123 10 min
       05.10.2026 612 345 678
       0612345678 17:45
-      Peugeot 308 20 12 34 56`,
+      Peugeot 308 20 12 34 56
+      level 2, 40.10.76.59 de 9h à 17h
+      I am at 624 607 827 km
+      05/10/2026 +290 8999`,
     'with any separators': `
       0 6 1 2 3 4 5 6 7 8
       06*12*34*56*78
@@ -63,6 +68,10 @@ describe('refuses a phone number', () => {
       it starts with 07700, the middle bit is 900 and it ends in 123
       06 is how it starts, after which you want 1234, and to finish off 5678
       CALL ME ON 07700 AND 900123
+      first 415 then 555 and the last four are 0123
+      area code 415, then 555, then 0123
+      415 blah blah 555 blah blah 0123
+      20 hmm 12 hmm 34 hmm 56
       plus 44 then 7700 then 900123
       text me, 612 is the start of it while 345678 finishes it`,
     'in other digits': `
@@ -90,6 +99,7 @@ describe('refuses a phone number', () => {
       zéro quatre septante douze trente-quatre nonante-six
       nul zes twaalf vierendertig zesenvijftig achtenzeventig
       nul zes één twee drie vier vijf zes zeven acht
+      nul zes drie keer zeven een twee drie vier vijf
       nulzeseentweedrieviervijfzeszevenacht
       callmezerosixonetwothreefourfivesixseveneight
       0six1two3four5six7eight
@@ -101,6 +111,7 @@ describe('refuses a phone number', () => {
     'with letters for digits': `
       O77OO 9OOl23
       o6 l2 34 56 7B
+      O6 39 98 l4 7l
       O6I2E4S67B
       O 6 l 2 l l 5 6 7 8
       О77ОО 9ОО123
@@ -148,6 +159,7 @@ describe('refuses an email address', () => {
       jan at voorbeeld.nl
       email me, sam at example.co.uk
       s a m @ e x a m p l e . c o m
+      sam at my company dot com
       sam at gmail
       sam.jones hotmail com
       samatgmaildotcom
@@ -171,6 +183,9 @@ describe('passes an honest message', () => {
       Ouvert 8h30-12h00 / 14h00-18h30 du 5 au 12 octobre 2026
       Tussen 06.30 en 07.45 uur, vak 12, 3e verdieping
       Between 1700 and 1800, or from 0900 to 1130
+      No parking 0800-1800, patrols at 0800, 1200, 1600, 2000
+      Marché les 04, 11, 18 et 25 octobre, allée 7
+      My phone died at 17:42, bay 214, level 3
       Mon-Fri 9-17, Sat 10-14, Sun 12-16
       Permit 2025-2026 ran out on October 5, 2026 at 14:32:10
       My number is hidden. Back 17:45, bay 214, level 3`,
@@ -179,6 +194,8 @@ describe('passes an honest message', () => {
       Le devis est de 1 234,56 € pour 123 456 km
       Repair quote 1200-1500 euros, excess 350
       Tarief: €0,60 €1,20 €2,40
+      Between 120.000-130.000 km, so 12 500 - 13 000 €
+      Factuur 640 + 134,40 btw = 774,40
       Mileage 123456, next service 135000
       2018 120000 km, asking 12.500
       Height 2.10 m, bay 250 x 500 cm
@@ -188,6 +205,8 @@ describe('passes an honest message', () => {
     'with bays, codes and addresses': `
       Bays 12, 13, 14, 15 and 16 are reserved
       bays 101 102 103
+      Bay 214/215/216
+      Via Roma 120, 00184 Roma
       Places 101, 145, 203 et 310
       214, 215, 216 are all free
       Gate code 4821, door code 0937, flat 12
@@ -213,6 +232,7 @@ describe('passes an honest message', () => {
       12-34-AB 56-78-CD
       my number plate is ZG 1234-AB, bay 2145
       Peugeot 3008 2019 1.6, next to a BMW 320i 2021
+      J'ai eu une 205, une 306, une 307 et une 308
       Is it the 208, the 308 or the 2008?
       Fiat 500 2015, Volvo XC90, Audi A4 2.0
       VIN WVWZZZ1JZXW000001`,
@@ -261,6 +281,8 @@ describe('over several messages', () => {
       06 12 >> 34 56 >> the last two digits are 78
       900123 >> 07700 goes in front
       code 0612 >> 345678
+      06:12 >> 34:56 >> 78
+      bel 06 >> dan 12 34 >> en tot slot 56 78
       0 >> 6 >> 1 >> 2 >> 3 >> 4 >> 5 >> 6 >> 7`)) {
       const expected = thread.map((_, index) => (index === thread.length - 1 ? 'phone' : null));
       assert.deepEqual(verdicts(thread), expected, thread.join(' >> '));
@@ -283,6 +305,8 @@ describe('over several messages', () => {
       The gate code is >> 4821 >> 4812
       214 >> 215 >> 216
       1730 >> 1745
+      500 >> 450 >> 475
+      06.30 >> 07.15 >> 20
       17.30 >> 17.45 >> 18.00
       It's the 308 >> or the 2008 >> call me, I'm in 214
       06 12 >> 34 56 >> I'm in bay 14 >> back in 10 >> I have 2 kids with me >> 17:45 >> £20
@@ -307,5 +331,53 @@ describe('over several messages', () => {
       Il y a un chat sous votre voiture
       Er staat een raam open, niveau 3`);
     assert.deepEqual(ordinary.filter(dependsOnEarlier), []);
+  });
+});
+
+describe('for any text', () => {
+  const RUNS = { seed: 3, numRuns: 2000 };
+  const word = fc.oneof(
+    fc.stringMatching(/^0?[0-9]{1,5}$/),
+    fc.constantFrom(
+      ...`06 +44 17:45 8.30 05.10.2026 £5 bay min call then and at dot com gmail sam @ example.org
+        zero six douze nul O l ٣ AB hello`.split(/\s+/),
+    ),
+  );
+  const text = fc
+    .tuple(fc.array(word, { minLength: 1, maxLength: 4 }), fc.constantFrom(' ', ' ', ', ', '.', ''))
+    .map(([words, separator]) => words.join(separator));
+
+  test('history changes the verdict only when dependsOnEarlier says that it may', () => {
+    let changed = 0;
+    fc.assert(
+      fc.property(text, fc.array(text, { maxLength: 5 }), (latest, earlier) => {
+        const alone = findContact(latest);
+        if (findContact(latest, earlier) === alone) return;
+        changed += 1;
+        assert.equal(alone, null);
+        assert.ok(dependsOnEarlier(latest));
+      }),
+      RUNS,
+    );
+    assert.ok(changed > 20, 'the generator must produce split contacts');
+  });
+
+  test('a plain number is refused whatever surrounds it', () => {
+    const around = fc.oneof(text, fc.string({ unit: 'binary', maxLength: 20 }));
+    const number = fc.stringMatching(/^(06( [0-9]{2}){4}|07[0-9]{3} [0-9]{6}|\+31 6 [0-9]{8})$/);
+    fc.assert(
+      fc.property(around, number, around, (before, phone, after) => {
+        assert.notEqual(findContact(`${before} ${phone} ${after}`), null);
+      }),
+      RUNS,
+    );
+  });
+
+  test('a contact is still found after the longest and most repetitive text', () => {
+    for (const unit of ['a', 'a.', 'a at ', '1:11 ', 'one and ', '\u0301\u0323', '( ', 'rue ']) {
+      const filler = unit.repeat(4800 / unit.length);
+      assert.equal(findContact(`${filler} 06 12 34 56 78`), 'phone', unit);
+      assert.equal(findContact(`${filler} sam@example.org`), 'email', unit);
+    }
   });
 });

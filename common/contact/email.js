@@ -5,11 +5,11 @@ const { raw } = String;
 
 /** Hosts that mean mail even with no ending. */
 const PROVIDER = anyOf(`
-  g_?mail googlemail hot_?mail outlook yahoo ymail icloud proton(?:_?mail)? aol gmx btinternet
-  wanadoo xs4all kpnmail fastmail tutanota
+  g_?mail googlemail hot_?mail yahoo ymail icloud proton_?mail aol gmx btinternet
+  wanadoo xs4all kpnmail fastmail tutanota gee_mail (?:outlook|proton)(?!_[a-z0-9])
 `);
 const CLEAR_ENDING = anyOf(
-  'com net org edu gov info biz io eu uk co nl fr ch lu ie pl pt dk fi cz gr hr nz ua',
+  'com net org edu gov info biz io xyz eu uk co nl fr ch lu ie pl pt dk fi cz gr hr nz ua',
 );
 /** Endings that are words too: "at the charging point, be quick". */
 const WORD_ENDING = anyOf('be de it at no me es se us ca email mail dev app');
@@ -37,7 +37,7 @@ const ADDRESS = pattern(
   raw`${LOCAL_END}@(?=[\d-]{0,20}[a-z])[a-z\d-]{1,63}\.[a-z]{2}`,
   raw`${LOCAL_END}${CLEAR_AT}${HOST}(?:${DOT}${ENDING}|(?:[.,] ?| )(?:com|nl|fr|co\.uk)\b)`,
   raw`${LOCAL_END}(?:${CLEAR_AT}|${WORD_AT})${PROVIDER}\b`,
-  raw`${LOCAL_END}(?: ?at ?|[ ,]{1,2})${PROVIDER}(?:${DOT}|dot| )${ENDING}`,
+  raw`${LOCAL_END}(?: ?at ?|[^\w/.]{1,3})${PROVIDER}(?:${DOT}|dot| )${ENDING}`,
   // "sam82 on gmail", "my gmail is sam.jones".
   raw`(?<=[a-z]\d{1,4}|[a-z][._][a-z]{2,20}) (?:on |sur |via )?${PROVIDER}\b`,
   raw`\b${PROVIDER}(?: address| adres)?(?: is| est| c'est|:) [a-z]{1,30}(?:[._][a-z]|\d)`,
@@ -45,12 +45,12 @@ const ADDRESS = pattern(
 
 // With a plain "at", a site reads like an address: "pay at cityparking.com".
 const AT_DOMAIN = new RegExp(
-  raw`${WORD_AT}${HOST}(?:${DOT}${CLEAR_ENDING}\b|(?:\.| dot )${WORD_ENDING}\b|${SPELLED_DOT}${WORD_ENDING}(?! ?[a-z]))(?!/)`,
+  raw`${WORD_AT}(?:${NAME} ${NAME} dot com\b|${HOST}(?:${DOT}${CLEAR_ENDING}\b|(?:\.| dot )${WORD_ENDING}\b|${SPELLED_DOT}${WORD_ENDING}(?! ?[a-z])))(?!/)`,
   'gi',
 );
 const LEADS_TO_SITE = pattern(
   raw`\b${anyOf(`
-    pay paid look online book booked appeal register check report it this that them one info details
+    pay paid parked work look online book booked appeal register check report it this that them one info details
     fine ticket parking app site website form rules up available me us payer payez paye betalen
     betaal betaald kijk kijken staat kan dat het je melden vinden
   `)}$`,
@@ -61,6 +61,7 @@ const LOOKS_LIKE_ACCOUNT =
   /(?:[a-z][._][a-z]{1,20}|[a-z]\d{1,4}|(?:^|: ?| (?:is|est|me|to|at|on|naar|a) )[a-z]{1,20})$/i;
 const SPELLS_DOT = pattern(SPELLED_DOT);
 const CONTEXT_LENGTH = 40;
+const MAX_PARTS = 4;
 
 const FRAGMENT = pattern(
   raw`^(?:(?:and|then|et|puis|en|dan) ){0,2}(?:[\w.+-]{0,40}(?:${CLEAR_AT}|${WORD_AT})|(?:at|chez|${AT_NAME}) )?(?:${PROVIDER}|(?:${HOST})?(?:${DOT}|^${DOT_NAME} |^)${ENDING}(?:${DOT}uk)?)[ .!]{0,3}$`,
@@ -84,6 +85,6 @@ export const holdsEmail = (text) =>
 export const isEmailFragment = (text) => FRAGMENT.test(text);
 
 export function completesEmail(fragment, earlierTexts) {
-  const earlier = earlierTexts.slice(-3).join(' ');
+  const earlier = earlierTexts.slice(-MAX_PARTS).join(' ');
   return !holdsEmail(earlier) && holdsEmail(`${earlier} ${fragment}`);
 }

@@ -45,6 +45,9 @@ function foldRun(run) {
   return run === run.toUpperCase() ? folded : folded.toLowerCase();
 }
 
+// Accented letters and a phone keyboard's apostrophe are in most French messages.
+const COMMON_RUNS = new Map([...'àâçéèêëîïôöùûüÀÇÉ’€£°'].map((run) => [run, foldRun(run)]));
+
 /**
  * The text as the eye reads it: every digit and letter is ASCII (a letter with no Latin shape
  * becomes Q), nothing is invisible, spaces are single and "z e r o" is one word. Case is kept,
@@ -52,7 +55,9 @@ function foldRun(run) {
  */
 export function fold(text) {
   const ascii = NEEDS_FOLDING.test(text)
-    ? text.replace(NOT_ASCII, foldRun).replace(/\s{2,}|[^\S ]/g, ' ')
+    ? text
+        .replace(NOT_ASCII, (run) => COMMON_RUNS.get(run) ?? foldRun(run))
+        .replace(/\s{2,}|[^\S ]/g, ' ')
     : text;
   return ascii.replace(SPACED_LETTERS, (letters) => letters.replaceAll(letters[1], ''));
 }

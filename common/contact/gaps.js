@@ -11,14 +11,14 @@ export const CONNECTED = 2;
 export const FILLED = 3;
 export const APART = 4;
 
-const WORDS = /[a-z]+/gi;
-const ENDS_PHRASE = /[,;.!?:] |[€£$%]/;
-const EMPTY_WORD = new RegExp(`^(?:${CONNECTOR}|${CUE}|${NUMBER_WORD})$`, 'i');
+const ENDS_PHRASE = /[,;.!?:] |[€£$%]| [+=] /;
+const MEANINGFUL = `(?<![a-z])(?!(?:${CONNECTOR}|${CUE}|${NUMBER_WORD})(?![a-z]))[a-z]+`;
+const MEANINGFUL_WORDS = new RegExp(MEANINGFUL, 'gi');
 const DIVIDING_WORD = new RegExp(`^${DIVIDER}$`, 'i');
 
 /** The words that say something besides joining or announcing digits. */
-export const meaningfulWords = (text) =>
-  (text.match(WORDS) ?? []).filter((word) => !EMPTY_WORD.test(word));
+export const meaningfulWords = (text) => text.match(MEANINGFUL_WORDS) ?? [];
+export const hasMeaningfulWord = (text) => text.search(MEANINGFUL_WORDS) >= 0;
 
 export function measureGap(gap) {
   if (!/[a-z]/i.test(gap)) return ENDS_PHRASE.test(gap) ? PUNCTUATED : BARE;

@@ -1,12 +1,15 @@
 // Reads a text as groups of digits, each with the role that explains it. One with none is "loose".
-import { FIRM, ROLES } from './formats.js';
+import { FIRM, NAMED, ROLES } from './formats.js';
 import { lookAlikesToDigits } from './lookAlikes.js';
 import { spelledToDigits } from './spelled.js';
 
 const DIGITS = /\d+/g;
-const PLUS = /(?<=(?<!\d ?)(?:\+|\bplus)[ (]{0,2})[1-9]/iy;
-const LIST_GAP = /^(?:, ?| ?[&/] ?|,? (?:and|or|to|et|ou|a|en|of|tot|t\/m) )$/i;
-const LIST = { name: 'list', trust: FIRM };
+const PLUS = /(?<=(?<!\d)\+|(?<!\d ?)(?:\+|\bplus)[ (]{0,2})[1-9]/iy;
+// "the last four are", "les 2 derniers": speaks of a number's digits and is none of them.
+const COUNTS_DIGITS =
+  /(?<=\b(?:first|next|last|final|eerste|laatste) )[2-6](?= (?:are|is|zijn)\b|:)|[2-6] (?:digits|cijfers|chiffres|derniers|premiers)\b/iy;
+const LIST_GAP = /^(?:, ?|  ?& ?|,? (?:and|or|to|et|ou|a|en|of|tot|t\/m) )$/i;
+const LIST = { name: 'list', trust: NAMED };
 const NEIGHBOUR_STEP = 4;
 
 export function matchesAt(pattern, text, index) {
@@ -19,9 +22,20 @@ export function readGroups(folded) {
   const text = lookAlikesToDigits(spelledToDigits(folded));
   const groups = [];
   let end = 0;
-  for (let match; (match = DIGITS.exec(text)); end = DIGITS.lastIndex) {
-    const gap = text.slice(end, match.index);
-    groups.push({ digits: match[0], start: match.index, gap, role: null, hasPlus: false });
+  for (let match; (match = DIGITS.exec(text));) {
+    const { 0: digits, index: start } = match;
+    if (digits.length === 1 && matchesAt(COUNTS_DIGITS, text, start)) continue;
+    const gap = text.slice(end, start);
+    groups.push({
+      digits,
+      start,
+      gap,
+      role: null,
+      continuesRole: false,
+      hasPlus: false,
+      tie: null,
+    });
+    end = start + digits.length;
   }
   return { text, groups };
 }
@@ -31,7 +45,7 @@ export const areNeighbours = (first, second) =>
 
 /** "bays 101, 145 and 203", or "12, 13, 14" with no label at all. */
 function continuesList(previous, group) {
-  const isLabelled = previous.role === LIST || previous.role?.trust < FIRM;
+  const isLabelled = previous.role?.trust < FIRM;
   if (!LIST_GAP.test(group.gap)) {
     return isLabelled && group.gap.length === 1 && areNeighbours(previous.digits, group.digits);
   }
@@ -44,7 +58,8 @@ export function assignRoles({ text, groups }) {
   let role = null;
   let coveredUntil = 0;
   groups.forEach((group, index) => {
-    if (group.start >= coveredUntil) {
+    group.continuesRole = group.start < coveredUntil;
+    if (!group.continuesRole) {
       group.hasPlus = matchesAt(PLUS, text, group.start);
       role = ROLES.find(({ pattern }) => matchesAt(pattern, text, group.start)) ?? null;
       coveredUntil = role ? role.pattern.lastIndex : 0;
@@ -55,5 +70,7 @@ export function assignRoles({ text, groups }) {
 }
 
 export const digitsOf = (groups) => groups.reduce((digits, group) => digits + group.digits, '');
+export const is = (name) => (group) => group.role?.name === name;
 export const isLoose = (group) => group.role === null;
+export const isMoment = (group) => group.role?.name === 'time' || group.role?.name === 'date';
 export const isFirm = (group) => group.role?.trust === FIRM;

@@ -25,7 +25,7 @@ const STAND_INS = new RegExp(
 // Plates are full of S, B and Z, so these count only in a long run that starts as phones do.
 const LOOSE_RUN = /\b0[\dzesgb]{1,12}(?:[ .-](?=[zesgb]{0,3}\d)[\dzesgb]{1,8}){0,5}\b/gi;
 const LOOSE_RUN_MIN_LENGTH = 10;
-const PLATE = new RegExp(`\\b(${IRISH_PLATE})\\b`, 'i');
+const PLATE = new RegExp(String.raw`(?<!\w|\d[ .-])(${IRISH_PLATE})(?!\w|[ .-][\dol]{2})`, 'i');
 
 const toDigits = (letters) =>
   letters.replace(/[a-z|!]/gi, (letter) => DIGITS[letter.toLowerCase()]);

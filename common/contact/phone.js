@@ -1,29 +1,44 @@
 // Finds a phone number within one text.
 import { hasCue, isAnnounced, isInvited } from './cues.js';
+
+import { isDressed } from './dressed.js';
 import { NAMED } from './formats.js';
-import { BARE, chains, CONNECTED, FILLED, measureGap, PUNCTUATED } from './gaps.js';
-import { assignRoles, digitsOf, isFirm, isLoose } from './groups.js';
+import { BARE, chains, CONNECTED, FILLED, measureGap } from './gaps.js';
+import { assignRoles, digitsOf, is, isFirm, isLoose, isMoment } from './groups.js';
 import {
   hasPrefix,
   isMobile,
+  isNational,
   MIN_DIGITS,
   MIN_DIGITS_SCATTERED,
   MIN_DIGITS_SHORT,
   someStretch,
 } from './shapes.js';
 
+const FEW_GROUPS = 3;
+const NORTH_AMERICAN_GROUPS = '3,3,4';
+
 const count = (groups) => digitsOf(groups).length;
-const is = (name) => (group) => group.role?.name === name;
-const isMoment = (group) => is('time')(group) || is('date')(group);
+
+const isYear = is('year');
+const hasDecimals = (groups) =>
+  groups.length === 2 && /^[.,]$/.test(groups[1].gap) && groups[1].digits.length < 3;
+const standsAlone = (item) =>
+  (isMoment(item[0]) && item[0].role.trust > NAMED) || hasDecimals(item);
+
+function areSideBySide(left, right) {
+  const [before, after] = [left[0], right[0]];
+  if (is('list')(after)) return true;
+  if (!after.gap.includes(' ')) return standsAlone(left) && before.role === after.role;
+  if (standsAlone(left) || standsAlone(right)) return true;
+  return (is('model')(before) && isYear(after)) || (isYear(before) && is('measure')(after));
+}
 
 /** Numbers side by side that each have a meaning: "Peugeot 3008 2019", "bay 214 17.45". */
 function isExplained(run) {
   if (run.some(isLoose)) return false;
-  const allowsYear = run.some(is('model')) || run.some(is('measure'));
-  const named = run.filter(
-    (group) => group.role.trust === NAMED && !(allowsYear && is('year')(group)),
-  );
-  return named.length <= 1;
+  const items = chains(run, (group) => group.continuesRole);
+  return items.slice(1).every((item, index) => areSideBySide(items[index], item));
 }
 
 /** "06 12 34 56 78", "+290 8999", "call 611 1234". */
@@ -36,11 +51,13 @@ function isWritten({ text, groups }) {
     const [first] = run;
     const digits = count(run);
     if (digits < MIN_DIGITS_SHORT || isFirm(first)) return false;
-    if (first.hasPlus) return !run.every(is('measure')) || digits > MIN_DIGITS;
+    if (first.hasPlus) return true;
     if (isExplained(run)) return false;
     return digits >= MIN_DIGITS || (!hasPrefix(first) && isInvited(text, first));
   });
 }
+
+const hasOneFiller = (chain) => chain.slice(2).every((group) => group.gap === chain[1].gap);
 
 /** "612, 345, 678", "20 then 12 then 34 then 56", "612 apple 345 pear 678". */
 function isDictated({ groups }) {
@@ -48,58 +65,28 @@ function isDictated({ groups }) {
     chains(groups, (group, previous) => group.tie <= limit && isLoose(group) && isLoose(previous));
   return (
     tiedBy(CONNECTED).some((chain) => isLoose(chain[0]) && count(chain) >= MIN_DIGITS) ||
-    tiedBy(FILLED).some((chain) => chain.length > 2 && count(chain) >= MIN_DIGITS_SCATTERED)
+    tiedBy(FILLED).some(
+      (chain) =>
+        chain.length > 2 &&
+        count(chain) >= (hasOneFiller(chain) ? MIN_DIGITS : MIN_DIGITS_SCATTERED),
+    )
   );
 }
 
-/** Loose groups anywhere in the text, after a prefix or with talk of phoning. */
+/** Loose groups however far apart, after a prefix or with talk of phoning. */
 function isScattered({ text, groups }) {
   const loose = groups.filter(isLoose);
   if (count(loose) < MIN_DIGITS) return false;
-  const start = loose.findIndex(hasPrefix);
-  return (start >= 0 && count(loose.slice(start)) >= MIN_DIGITS_SCATTERED) || hasCue(text);
-}
-
-/** Dates, and times on a five-minute mark, are what people really arrange. */
-const isArrangement = (stretch) =>
-  stretch.every(
-    (group) =>
-      (group.role && !is('time')(group) && !is('measure')(group)) ||
-      (is('time')(group) && (!/^[:.hu]$/i.test(group.gap) || /[05]$/.test(group.digits))),
+  const isFewAndCued = loose.length <= FEW_GROUPS && hasCue(text);
+  return loose.some((first, start) =>
+    someStretch(loose, start, (digits, stretch) => {
+      if (isMobile(digits) || isInvited(text, first) || isAnnounced(text, first)) return true;
+      if (digits.length < MIN_DIGITS_SCATTERED) return false;
+      if (stretch.map((group) => group.digits.length).join() === NORTH_AMERICAN_GROUPS) return true;
+      if (isFewAndCued || first.hasPlus || /^0\d\d/.test(first.digits)) return true;
+      return /^0\d/.test(first.digits) && stretch.at(-1) === loose.at(-1) && isNational(digits);
+    }),
   );
-
-/** A number dressed as times, prices or bays: "call 06:12 34:56 78", "bay 06, row 12, gate …". */
-function isDressed({ text, groups }) {
-  const speaksOfPhoning = hasCue(text);
-  return groups.some((first, start) => {
-    const startsNumber = start === 0 || first.tie > BARE;
-    if (!startsNumber) return false;
-    const prefixed = hasPrefix(first);
-    const announced = speaksOfPhoning && isAnnounced(text, first);
-    const invited = speaksOfPhoning && isInvited(text, first);
-    if (!prefixed && !announced && !invited) return false;
-
-    return someStretch(groups, start, (digits, stretch) => {
-      const next = groups[start + stretch.length];
-      if (next?.tie === BARE && next.role === stretch.at(-1).role) return false;
-      const widestGap = Math.max(...stretch.slice(1).map((group) => group.tie));
-      const isLongEnough = digits.length >= MIN_DIGITS_SCATTERED;
-      if (announced && widestGap <= FILLED && !stretch.some(is('plate'))) {
-        if (isMobile(digits) || !stretch.every(isMoment) || !isArrangement(stretch)) return true;
-      }
-      if (invited && isLongEnough && widestGap <= CONNECTED && !isArrangement(stretch)) return true;
-      if (!prefixed || !isLongEnough) return false;
-      if (widestGap === BARE && (isLoose(first) || first.hasPlus)) return true;
-      if (!isMobile(digits)) return false;
-      if (widestGap <= PUNCTUATED && !stretch.every(isMoment)) return true;
-      if (speaksOfPhoning && widestGap <= FILLED && stretch.some(isLoose)) return true;
-      const isLast = !next || isFirm(next);
-      const startsPlate = is('plate')(first) && !stretch.every(is('plate'));
-      return isLoose(first)
-        ? !stretch.some(isFirm)
-        : isLast && !startsPlate && !stretch.some(isMoment);
-    });
-  });
 }
 
 /** Takes the result of `readGroups`. */

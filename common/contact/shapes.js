@@ -10,6 +10,8 @@ export const MAX_DIGITS = 15;
 /** The group starts with a trunk 0, an international 00 or a plus sign. */
 export const hasPrefix = (group) => group.hasPlus || group.digits[0] === '0';
 
+export const isNational = (digits) => /^0[1-9]\d{8,9}$/.test(digits);
+
 /** A mobile number where the app's languages are spoken, to the digit. */
 export const isMobile = (digits) =>
   /^(?:0[467]\d{8}|07\d{9}|08[3-9]\d{7}|(?:00)?(?:3[123][467]\d{8}|447\d{9}))$/.test(digits);

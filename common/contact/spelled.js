@@ -21,6 +21,7 @@ const VALUES = new Map([
   ...Object.entries({ niner: 9, vingts: 20, fourty: 40, octante: 80, cents: 100 }),
 ]);
 const REPEATS = new Map(Object.entries({ double: 2, dubbel: 2, dubbele: 2, triple: 3, treble: 3 }));
+const TIMES = ['times', 'fois', 'keer', 'maal'];
 const JOINERS = ['and', 'et', 'en'];
 
 /** Everyday words too, so they count only beside another number or among many. */
@@ -37,6 +38,7 @@ const AMBIGUOUS = new Set([
   'nul',
 ]);
 const MANY = 4;
+const SHORTEST_COMPOUND = 5;
 
 /** Count only between two spelled digits. */
 const HOMOPHONES = new Map(
@@ -49,13 +51,18 @@ const STEM = [...VALUES.keys(), ...REPEATS.keys()]
   .filter((word) => word !== 'vingts' && word !== 'cents')
   .sort((a, b) => b.length - a.length)
   .join('|');
-const WORTH_READING = new RegExp(`(?:\\b|[\\d_])(?:${STEM})|[a-z][013457][a-z]|[a-z]{22}`, 'i');
+const WORTH_READING = new RegExp(
+  `(?<![a-z])(?:${STEM})(?:s?(?![a-z])|(?:e[nt])?(?:${STEM}))|[a-z][013457][a-z]|[a-z]{22}`,
+  'i',
+);
+const LEET_WORD = /\b(?=[a-z]{0,7}\d)[a-z013457]{3,8}\b/gi;
 const STARTS_AS_NUMBER = new RegExp(`^(?:${STEM})|^.{22}`);
 const PART = new RegExp(`${STEM}|${JOINERS.join('|')}`, 'g');
 
 /** The number words that "nulzes" or "vierendertig" is made of, or else the word itself. */
 function partsOf(word) {
-  if (VALUES.has(word) || !STARTS_AS_NUMBER.test(word)) return [word];
+  if (word.length < SHORTEST_COMPOUND || VALUES.has(word) || !STARTS_AS_NUMBER.test(word))
+    return [word];
   const parts = word.match(PART) ?? [];
   const isWhole = parts.join('').length === word.length && !JOINERS.includes(parts.at(-1));
   return isWhole || parts.filter((part) => VALUES.has(part)).length >= MANY ? parts : [word];
@@ -67,9 +74,7 @@ function withoutLeet(chunk) {
 }
 
 function tokenise(text) {
-  const plain = text.replace(/\b[a-z013457]{3,8}\b/gi, (chunk) =>
-    /\d/.test(chunk) ? withoutLeet(chunk) : chunk,
-  );
+  const plain = text.replace(LEET_WORD, withoutLeet);
   // Gaps sit at the even places and words or numerals at the odd ones.
   const pieces = plain.split(/([a-z]+|\d+)/i);
   const tokens = [];
@@ -85,7 +90,10 @@ function tokenise(text) {
 }
 
 const isSpelled = (token) => token?.value !== undefined;
-const isNumber = (token) => isSpelled(token) || token?.isNumeral || REPEATS.has(token?.word);
+const isNumber = (token) =>
+  isSpelled(token) || (token?.isNumeral && token.word.length < 3) || REPEATS.has(token?.word);
+
+const soundsLikeDigit = (token) => token?.value < 10 || HOMOPHONES.has(token?.word);
 
 function settleDoubtfulWords(tokens) {
   const hasMany = tokens.filter(isSpelled).length >= MANY;
@@ -98,7 +106,7 @@ function settleDoubtfulWords(tokens) {
       const startsTens = after?.word === 'en' && isSpelled(tokens[index + 2]);
       if (isMoney || !(counts || endsTens || startsTens)) token.value = undefined;
     } else if (HOMOPHONES.has(token.word)) {
-      const isBetween = hasMany && before?.value < 10 && after?.value < 10;
+      const isBetween = hasMany && soundsLikeDigit(before) && soundsLikeDigit(after);
       if (isBetween || (token.word === 'o' && REPEATS.has(before?.word))) {
         token.value = HOMOPHONES.get(token.word);
       }
@@ -137,6 +145,19 @@ function readNumber(tokens, start) {
   return { total, end };
 }
 
+const digitOf = (token) =>
+  token?.value < 10 ? String(token.value) : /^\d$/.exec(token?.word)?.[0];
+
+/** Reads "double seven", "trois fois sept" or "drie keer zeven", if one starts at `start`. */
+function readRepeat(tokens, start) {
+  const isCounted = TIMES.includes(tokens[start + 1]?.word);
+  const times = isCounted ? tokens[start].value : REPEATS.get(tokens[start].word);
+  if (!(times > 1 && times <= MANY)) return null;
+  const end = start + (isCounted ? 3 : 2);
+  const digit = digitOf(tokens[end - 1]);
+  return digit ? { digits: digit.repeat(times), end } : null;
+}
+
 export function spelledToDigits(text) {
   if (!WORTH_READING.test(text)) return text;
   const { tokens, tail } = tokenise(text);
@@ -144,10 +165,10 @@ export function spelledToDigits(text) {
   let result = '';
   for (let index = 0; index < tokens.length;) {
     const token = tokens[index];
-    const next = tokens[index + 1];
-    if (REPEATS.has(token.word) && (next?.value < 10 || /^\d$/.test(next?.word))) {
-      result += token.gap + String(next.value ?? next.word).repeat(REPEATS.get(token.word));
-      index += 2;
+    const repeat = readRepeat(tokens, index);
+    if (repeat) {
+      result += token.gap + repeat.digits;
+      index = repeat.end;
     } else if (isSpelled(token)) {
       const { total, end } = readNumber(tokens, index);
       result += token.gap + total;

@@ -1,48 +1,71 @@
 // Finds a phone number that the latest text completes.
 import { hasCue } from './cues.js';
-import { meaningfulWords } from './gaps.js';
-import { areNeighbours, assignRoles, digitsOf, isFirm, isLoose } from './groups.js';
-import { hasPrefix, isMobile, MAX_DIGITS, MIN_DIGITS, MIN_DIGITS_SCATTERED } from './shapes.js';
+import { chains, hasMeaningfulWord, meaningfulWords } from './gaps.js';
+import { areNeighbours, assignRoles, digitsOf, is, isFirm, isLoose, isMoment } from './groups.js';
+import {
+  hasPrefix,
+  isMobile,
+  isNational,
+  MAX_DIGITS,
+  MIN_DIGITS,
+  MIN_DIGITS_SCATTERED,
+} from './shapes.js';
+import { SEQUENCE_WORD } from './vocabulary.js';
 
-const ENDING =
-  /\b(?:then|ends?|ending|last|rest|puis|ensuite|fin|finit|termine|derniers?|reste|dan|daarna|eindigt|laatste)\b/i;
+const SEQUENCE = new RegExp(`\\b${SEQUENCE_WORD}\\b`, 'i');
+const SEQUENCE_BEFORE = new RegExp(`\\b${SEQUENCE_WORD}\\b[^.!?]{0,20}$`, 'i');
 const SPEAKS_OF_CODE = /code\b|\bpin\b/i;
+const MONEY_OR_SHARE = /[€£$%]/;
 const TIME_OR_YEAR = /^(?:(?:[01]\d|2[0-3])[0-5][05]|20[0-3]\d)$/;
-const SHORT_PIECE = 2;
-const FULL_NATIONAL = 10;
+const ROUND_AMOUNT = /^[1-9]\d{0,3}[05]$/;
+const LONG_GROUP = 5;
+const SHORT_GROUP = 2;
+const FEW_WORDS = 4;
+
+const isRoundTime = (groups) => groups.every(is('time')) && /[05]$/.test(groups.at(-1).digits);
+
+/** In a sentence, most loose numbers are counts. A piece is long, prefixed, or the main point. */
+function standsOut(text, loose) {
+  const [first] = loose;
+  const digits = digitsOf(loose);
+  if (hasPrefix(first) && digits.length > 1) return true;
+  if (loose.some((group) => group.digits.length >= LONG_GROUP)) return true;
+  if (digits.length > SHORT_GROUP) {
+    return SEQUENCE.test(text) || hasCue(text) || meaningfulWords(text).length <= FEW_WORDS;
+  }
+  const after = text.slice(loose.at(-1).start);
+  return SEQUENCE_BEFORE.test(first.gap) && !hasMeaningfulWord(after);
+}
 
 /**
  * The groups that could be part of a number. A text with nothing else to say is `bare`, and then
- * a "34.56" or a "2019" counts too. In a sentence, a lone "2" is a count and not a piece.
+ * a "34.56" or a "2019" counts too.
  */
 export function readPiece(reading) {
-  const { text, groups } = reading;
-  if (groups.length === 0) return { text, groups, bare: false };
+  const { text } = reading;
   assignRoles(reading);
-  if (groups.every(isFirm)) return { text, groups: [], bare: false };
-  const isWordy = (group) =>
-    group.role && /[a-z] ?$/i.test(group.gap) && group.role.name === 'label';
-  if (!groups.some(isWordy) && !/[€£$%]/.test(text) && meaningfulWords(text).length === 0) {
-    return {
-      text,
-      groups: groups.filter((group) => !isFirm(group) || group.role.name === 'list'),
-      bare: true,
-    };
+  const groups = reading.groups.filter((group) => !isFirm(group));
+  if (groups.length === 0 || isRoundTime(groups)) return { text, groups: [], bare: false };
+  const isLabelled = groups.some(is('label')) && !hasCue(text) && !SEQUENCE.test(text);
+  if (!isLabelled && !hasMeaningfulWord(text) && !MONEY_OR_SHARE.test(text)) {
+    return { text, groups, bare: true };
   }
-  const loose = groups.filter(isLoose);
-  const isCount =
-    loose.length === 1 &&
-    loose[0].digits.length <= SHORT_PIECE &&
-    !hasPrefix(loose[0]) &&
-    !ENDING.test(loose[0].gap);
-  return { text, groups: isCount ? [] : loose, bare: false };
+  // The word before "56 78" does not explain half of it.
+  const loose = chains(groups, (group) => group.gap.length === 1)
+    .filter((run) => run.some(isLoose))
+    .flat();
+  return { text, groups: loose.length > 0 && standsOut(text, loose) ? loose : [], bare: false };
 }
 
-/** A correction or a choice: "214", "215", "216", or "1730", "1745". */
+const isDeliberate = ({ bare, text }) => bare || hasCue(text) || SEQUENCE.test(text);
+
+/** A correction, a choice or a haggle: "214", "215"; "1730", "1745"; "500", "450". */
 function areAlternatives(pieces) {
   const values = pieces.map((piece) => digitsOf(piece.groups));
   return (
     values.every((value) => TIME_OR_YEAR.test(value)) ||
+    values.every((value) => ROUND_AMOUNT.test(value)) ||
+    pieces.every((piece) => piece.groups.every(is('emergency'))) ||
     values.slice(1).every((value, index) => {
       const previous = values[index];
       return value.length > 1 && (value === previous || areNeighbours(previous, value));
@@ -59,10 +82,10 @@ function isNumber(pieces, talk) {
     return false;
   }
   if (hasPrefix(groups[0])) {
-    return digits.length >= (pieces.at(-1).bare ? MIN_DIGITS_SCATTERED : FULL_NATIONAL);
+    if (pieces.every(isDeliberate)) return digits.length >= MIN_DIGITS_SCATTERED;
+    return groups[0].hasPlus ? digits.length > MIN_DIGITS_SCATTERED : isNational(digits);
   }
-  if (talk.phone)
-    return pieces.every((piece) => piece.bare || hasCue(piece.text) || ENDING.test(piece.text));
+  if (talk.phone) return pieces.every(isDeliberate);
   return !talk.code && pieces.every((piece) => piece.bare);
 }
 
@@ -71,9 +94,9 @@ function completesDressedStart(piece, earlierReadings) {
   const groups = earlierReadings.flatMap((reading) => reading.groups);
   let digits = digitsOf(piece.groups);
   for (let index = groups.length - 1; index >= 0 && digits.length < MAX_DIGITS; index -= 1) {
-    if (isFirm(groups[index])) return false;
     digits = groups[index].digits + digits;
-    if (isMobile(digits)) return true;
+    const start = groups.slice(index);
+    if (isMobile(digits) && (start.some(isLoose) || !start.some(isMoment))) return true;
   }
   return false;
 }

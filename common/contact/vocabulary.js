@@ -6,15 +6,15 @@ export const anyOf = (entries) =>
 
 /** Name the number after them: "bay 214". */
 export const LABEL = anyOf(`
-  bays? spots? spaces? slots? stalls? floors? levels? lvl decks? rows? aisles? lanes? zones? areas?
-  sections? sectors? blocks? buildings? gates? doors? entrance exit barrier ramp pillar column lot
-  flats? apartments? apt units? suite rooms? house office garages? box(?:es|en)? pumps? chargers?
+  bay spot space slot stall floor level lvl deck row aisle lane zone area
+  section sector block building gate door entrance exit barrier ramp pillar column lot
+  flat apartment apt unit suite room house office garage box boxen pump charger
   machine meter terminal platform pier dock berth junction route bus tram line park parking permit
-  tickets? badge codes? pin keypad buzzer intercom ext extension postcode zip ref reference plates?
-  reg registration model mileage odometer size pitch locker
-  places? emplacements? etages? niveaux? sous_sol rangee allee travee secteur batiment bat portes?
-  portail entree sortie pilier appartement appart chambre bureau bornes? pompe quai voie ligne
-  digicode interphone plaques? immatriculation immat modele? compteur kilometrage cp
+  ticket badge (?<!area_)code pin keypad buzzer intercom ext extension postcode zip ref reference plate
+  reg registration model mileage odometer size pitch locker invoice claim facture dossier factuur
+  place emplacement etage niveaux? sous_sol rangee allee travee secteur batiment bat porte
+  portail entree sortie pilier appartement appart chambre bureau borne pompe quai voie ligne
+  digicode interphone plaque immatriculation immat modele? compteur kilometrage cp
   (?:parkeer)?(?:vak|vakken|plaats|plaatsen|plek|plekken|dek) verdieping laag rij gebouw blok
   poort deur hek ingang uitgang afrit slagboom kamer (?:laad)?paal pomp spoor perron lijn kenteken
   nummerplaat (?:kilometer|km_?|teller)stand huisnummer vergunning
@@ -50,6 +50,14 @@ export const PREPOSITION = anyOf(`
   a de vers depuis avant apres entre dans om van tot sinds vanaf voor na rond tussen over binnen half
 `);
 
+/** Make a thing of a number: "the 308". */
+export const DETERMINER = anyOf('the a an your la le une? votre ta de een jouw');
+
+export const COLOUR = anyOf(`
+  black white gr[ae]y silver red blue green noire? blanc(?:he)? grise? rouge bleue? verte?
+  zwarte witte grijze zilveren rode blauwe groene
+`);
+
 export const MAKE = anyOf(`
   abarth alfa(?:_romeo)? audi bmw byd citroen cupra dacia daf ds ferrari fiat ford honda hyundai
   iveco jaguar jeep kia lada lexus mazda merc mercedes(?:_benz)? mg mini mitsubishi nissan opel
@@ -77,6 +85,13 @@ export const CONNECTOR = anyOf(`
   eerst eerste laatste begint eindigt eind einde deel cijfers? slot tenslotte als eh aub bedankt
 `);
 
+/** Place a piece within a number that comes in several messages. */
+export const SEQUENCE_WORD = anyOf(`
+  then next followed starts? begins? ends? ending last final(?:ly)? rest middle part bit digits?
+  puis ensuite suivi debut suite commence fin enfin finit termine derniers? reste partie chiffres?
+  dan daarna vervolgens begint eindigt einde? laatste deel cijfers?
+`);
+
 /** Set two numbers apart as two things: "214 or 215". */
 export const DIVIDER = anyOf(`
   or not to from until till at in on of for than vs but
@@ -85,9 +100,9 @@ export const DIVIDER = anyOf(`
 
 /** Announce a phone number and little else. */
 export const STRONG_CUE = anyOf(`
-  (?:my|his|her|our|mon|son|notre|mijn|m'?n|ons)_(?:number|num|numero|nummer|nr|no|digits|phone|cell|06)(?!_(?:plate|d[e']))
+  (?:my|his|her|our|mon|son|notre|mijn|m'?n|ons)_(?:number|num|numero|nummer|nr|no|digits|cell|06)(?!_(?:plate|d[e']))
   (?:phone|mobile|cell|contact)_(?:number|no) (?:telefoon|gsm_?|06_?)nummer
-  whats_?app telegram viber tel telephone gsm mob mobile mobiel portable
+  area_code indicatif netnummer whats_?app telegram viber tel telephone gsm mob mobile mobiel portable
 `);
 
 /** Often come with a phone number, but also in "call 112" or "text me at 17:45". */
