@@ -34,3 +34,9 @@ export const findOnPath = (name) =>
   process.env.PATH.split(path.delimiter)
     .map((folder) => path.join(folder, name))
     .find(existsSync);
+
+/** The same for Expo's command line, with the options that it needs. */
+export const expo = (args, options) => [
+  ...tool('expo/bin/cli', ...args),
+  { cwd: path.join(ROOT, 'frontend'), ...options },
+];

@@ -1,0 +1,44 @@
+import { id } from '@driver-messaging/common/schemas/base';
+import { z } from 'zod';
+import { createDocument } from 'zod-openapi';
+import { ROUTES } from './index.js';
+import * as replies from './replies.js';
+
+const content = (type, schema) => ({ content: { [type]: schema ? { schema } : {} } });
+const json = (schema) => content('application/json', schema);
+
+function success({ reply, raw, status = 200 }) {
+  if (raw) return { [status]: { description: 'Success', ...content(raw) } };
+  if (reply) return { [status]: { description: 'Success', ...json(reply) } };
+  return { 204: { description: 'Done' } };
+}
+
+const operation = (route) => ({
+  tags: [route.group],
+  summary: route.summary,
+  security: route.open ? [] : undefined,
+  requestParams: {
+    path: route.path.includes(':id') ? z.object({ id }) : undefined,
+    query: route.query,
+  },
+  requestBody: route.form
+    ? content('multipart/form-data', route.form)
+    : route.body && json(route.body),
+  responses: { ...success(route), default: { description: 'A refusal', ...json(replies.error) } },
+});
+
+/** The OpenAPI document, from the same schemas that check requests. */
+export function describeApi() {
+  const paths = {};
+  for (const route of ROUTES) {
+    const path = route.path.replace(':id', '{id}');
+    paths[path] = { ...paths[path], [route.method]: operation(route) };
+  }
+  return createDocument({
+    openapi: '3.1.0',
+    info: { title: 'Driver Messaging Car Manager', version: '1' },
+    security: [{ session: [] }],
+    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    paths,
+  });
+}

@@ -1,0 +1,43 @@
+// What `npm test` runs, longest first. Each suite gives the arguments of `start`.
+import { readdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expo, ROOT, tool } from './commands.js';
+
+function nodeTests(folders, { recursive = true, env } = {}) {
+  const files = folders.flatMap((folder) =>
+    readdirSync(path.join(ROOT, folder), { recursive })
+      .filter((name) => name.endsWith('.test.js') && !name.includes('node_modules'))
+      .map((name) => path.join(folder, name)),
+  );
+  const flags = ['--no-warnings', '--test', '--test-reporter=spec', '--test-concurrency=2'];
+  return [process.execPath, [...flags, ...files], { env }];
+}
+
+export const NATIVE_BUNDLES = path.join(tmpdir(), `native-bundles-${process.pid}`);
+
+/** The two backend runs also cover a zone on each side of UTC. */
+export const SUITES = {
+  browser: ({ chromium }) => nodeTests(['e2e'], { env: { CHROMIUM_PATH: chromium } }),
+  faults: ({ postgresUrl }) =>
+    nodeTests(['backend/test/faults'], { env: { TEST_DATABASE_URL: postgresUrl } }),
+  embedded: () =>
+    nodeTests(['backend/test'], {
+      recursive: false,
+      env: { TEST_DATABASE_URL: '', TZ: 'America/Chicago' },
+    }),
+  postgres: ({ postgresUrl }) =>
+    nodeTests(['backend/test'], {
+      recursive: false,
+      env: { TEST_DATABASE_URL: postgresUrl, TZ: 'Pacific/Auckland' },
+    }),
+  native: () => [
+    ...tool('jest/bin/jest.js', '--maxWorkers=2'),
+    { cwd: path.join(ROOT, 'frontend') },
+  ],
+  bundles: () =>
+    expo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', NATIVE_BUNDLES]),
+  unit: () => nodeTests(['common', 'backend/src']),
+  lint: () => tool('eslint/bin/eslint.js', '--max-warnings=0', '.'),
+  format: () => tool('prettier/bin/prettier.cjs', '--check', '.'),
+};
