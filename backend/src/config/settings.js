@@ -40,6 +40,7 @@ const schema = z.object({
   LIMIT_MESSAGES_PER_MINUTE: count(3),
   LIMIT_SIGN_INS_PER_HOUR: count(60),
   LIMIT_CLAIMS_PER_DAY: count(10),
+  LIMIT_LOOKUPS_PER_HOUR: count(600),
 });
 
 const isLoopback = (host) =>

@@ -3,6 +3,7 @@ import account from './account.js';
 import auth from './auth.js';
 import conversations from './conversations.js';
 import health from './health.js';
+import registry from './registry.js';
 import vehicles from './vehicles.js';
 
 const GROUPS = {
@@ -10,6 +11,7 @@ const GROUPS = {
   auth,
   account,
   vehicles,
+  registry,
   abuse,
   health,
 };
