@@ -19,6 +19,8 @@ export const isBlank = (text) => !/[^\s\p{Default_Ignorable_Code_Point}\u2800]/u
 /** Upper case, without accents or full-width forms, and with look-alike letters made Latin. */
 export const foldToLatinCapitals = (text) =>
   text
+    // Accents go first as well, since normalising a long stack of them takes quadratic time.
+    .replace(/\p{M}/gu, '')
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
     .toUpperCase()
