@@ -63,6 +63,7 @@ describe('refuses a phone number', () => {
       07700 then 900 then 123
       06 puis 12 puis 34 puis 56 et 78
       06 en dan 1234 en dan 5678
+      312 space 555 space 0149
       20 dash 12 dash 34 dash 56
       612 apple 345 pear 678
       it starts with 07700, the middle bit is 900 and it ends in 123
@@ -131,6 +132,8 @@ describe('refuses a phone number', () => {
       gate code 0612345678
       612 345 678 km
       06 min 12 km 34 euros 56 m 78 kg
+      call 2200-3000
+      079 205/55/16
       ticket 5123 4567`,
     'inside a link': `
       https://wa.me/31612345678
@@ -196,6 +199,11 @@ describe('passes an honest message', () => {
       Tarief: €0,60 €1,20 €2,40
       Between 120.000-130.000 km, so 12 500 - 13 000 €
       Factuur 640 + 134,40 btw = 774,40
+      Worth 2500-3000, quotes were 150, 300, 450
+      Labour 164 + parts 218 = 382
+      GPL à 0,989, gazole à 1,729
+      Clio 6250 euro 2016 118000 km
+      I have two 185/60/15 spare, 40 each
       Mileage 123456, next service 135000
       2018 120000 km, asking 12.500
       Height 2.10 m, bay 250 x 500 cm
@@ -206,6 +214,8 @@ describe('passes an honest message', () => {
       Bays 12, 13, 14, 15 and 16 are reserved
       bays 101 102 103
       Bay 214/215/216
+      Try 118, 204 and 316
+      Nettoyage les 01, 08, 15, 22 et 29
       Via Roma 120, 00184 Roma
       Places 101, 145, 203 et 310
       214, 215, 216 are all free
@@ -281,6 +291,7 @@ describe('over several messages', () => {
       06 12 >> 34 56 >> the last two digits are 78
       900123 >> 07700 goes in front
       code 0612 >> 345678
+      06 12 >> ensuite 34 56 >> et pour finir 78
       06:12 >> 34:56 >> 78
       bel 06 >> dan 12 34 >> en tot slot 56 78
       0 >> 6 >> 1 >> 2 >> 3 >> 4 >> 5 >> 6 >> 7`)) {

@@ -19,7 +19,7 @@ const fitsAnnouncement = (digits, stretch) =>
   (isMobile(digits) || !stretch.every((group) => isMoment(group) && isArranged(group)));
 
 const fitsInvitation = (digits, stretch) =>
-  digits.length >= MIN_DIGITS_SCATTERED &&
+  (digits.length >= MIN_DIGITS_SCATTERED || stretch.every(is('measure'))) &&
   widestGap(stretch) <= CONNECTED &&
   !stretch.every(isArranged);
 
@@ -33,7 +33,8 @@ function fitsPrefix(digits, stretch, { isLast, speaksOfPhoning }) {
   if (stretch.some(isFirm) || stretch.every(isMoment)) return false;
   if (gap <= PUNCTUATED || isLoose(first)) return true;
   const startsWithPlate = is('plate')(first) && !stretch.every(is('plate'));
-  return isLast && !startsWithPlate && !stretch.some(isMoment);
+  const startsWithDecimal = first.digits === '0';
+  return isLast && !startsWithPlate && !startsWithDecimal && !stretch.some(isMoment);
 }
 
 export function isDressed({ text, groups }) {

@@ -1,8 +1,7 @@
 import { foldToLatinCapitals } from '../text.js';
 
 const NEEDS_FOLDING = /[^ -~]| {2}/;
-// Short runs, because normalising a long stack of accents takes quadratic time.
-const NOT_ASCII = /[^\0-~]{1,24}/gu;
+const NOT_ASCII = /[^\0-~]+/g;
 const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cf}]/gu;
 const DECIMAL_DIGIT = /\p{Nd}/u;
 const LETTER = /\p{L}/u;

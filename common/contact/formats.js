@@ -34,6 +34,7 @@ const AMOUNT = raw`(?:${ROUND_AMOUNT} ?- ?${ROUND_AMOUNT}|(?:${THOUSANDS}|[1-9]\
 const LENGTH = raw`[1-9]\d{0,2}[05]`;
 const TYRE_SIZE = raw`[1-3]\d5[ /-]{1,3}[2-8][05](?:[ /-]{0,3}z?r ?|[ /-]{1,3})(?:1[2-9]|2[0-4])`;
 const LOAD_INDEX = raw`c? \d{2,3}(?:/\d{2,3})?[a-z]\b`;
+const PEUGEOT = '(?:[1-6]0[4-9]|[1-5]00[78])';
 const HOUSE = raw`(?:[1-9]\d{0,2}[-/]\d{1,3}|[1-9]\d{0,3})`;
 const AFTER_LABEL = raw`(?<=\b${LABEL}(?:e?s)?(?: ${NUMBER_WORD})?(?: is| est| was)?[ :#.°=(-]{0,3}(?:[a-z]-?)?)`;
 
@@ -77,7 +78,9 @@ export const ROLES = [
     ...['/', '.', '-', ' '].map(dateWith(YEAR)),
     apart('/.-', `${YEAR}[/.-]${MONTH_NUMBER}[/.-]${DAY}`),
   ]),
-  role('tyre', FIRM, [raw`(?<!\d[ ./-])${TYRE_SIZE}(?:${LOAD_INDEX}|(?![ ./-]\d{2}))`]),
+  role('tyre', FIRM, [
+    raw`(?<!\d[./-])(?:(?<!\d )|(?=\d{3}/))${TYRE_SIZE}(?:${LOAD_INDEX}|(?![ ./-]\d{2}))`,
+  ]),
   role('position', FIRM, [
     apart('.', raw`[1-8]\d\.\d{3,7}°? ?[ns]?(?:, ?| )-?(?:1\d\d|[1-9]?\d)\.\d{3,7}`),
   ]),
@@ -92,7 +95,7 @@ export const ROLES = [
   ]),
   role('measure', SHAPED, [
     raw`(?<!\d[.,])${AMOUNT}(?= ?(?:[€£$%°]|${UNIT}\b))`,
-    raw`(?<=[€£$] ?|\b${CURRENCY} ?)${AMOUNT}(?![.,]\d)`,
+    raw`(?<=[€£$] ?|(?<!\d )\b${CURRENCY} ?)${AMOUNT}(?![.,]\d)`,
     raw`[1-9]\d?(?=(?:st|nd|rd|th|e|er|eme|de|ste)\b)`,
     apart('x', `${LENGTH}(?: ?x ?${LENGTH}){1,2}`),
   ]),
@@ -100,12 +103,14 @@ export const ROLES = [
   role('date', SHAPED, [
     ...['/', '.', '-'].map(dateWith(raw`\d\d`)),
     apart('/', raw`${DAY}/${MONTH_NUMBER}|${MONTH_NUMBER}/(?:${YEAR}|[23]\d)`),
-    raw`${DAY}(?:${AND}${DAY}){0,6}(?= ?${MONTH}\b)`,
+    raw`${DAY}(?:${AND}${DAY}){0,6}(?= ?(?:${MONTH}|du mois|of the month|van de maand)\b)`,
+    raw`(?<=\bles )${DAY}(?:, ${DAY}){1,5} et ${DAY}`,
     raw`(?<=\b${MONTH}\.? )(?:${DAY}(?:, ${YEAR})?|${YEAR})`,
   ]),
   role('range', SHAPED, [apart('-', `${HOUR}-${HOUR}`)]),
   role('measure', SHAPED, [
-    apart('.,', raw`(?:0|[1-9]\d{0,2}(?:[.,']\d{3})?)[.,]\d\d?|[1-9]\d{0,2}[.,']\d{3}`),
+    apart('.,', raw`(?:0|[1-9]\d{0,2}(?:[.,']\d{3})?)[.,]\d\d?|(?:0|[1-9]\d{0,2})[.,']\d{3}`),
+    apart('-', raw`[1-9]\d{1,3}00 ?- ?[1-9]\d{1,3}00|[1-9]\d\d?000`),
   ]),
   role('model', NAMED, [raw`(?<=\b${MAKE} (?:[a-z]{1,3} ?)?)[1-9]\d{0,3}`]),
   role('time', NAMED, [
@@ -116,6 +121,7 @@ export const ROLES = [
   role('model', NAMED, [
     raw`(?<=\b(?:${DETERMINER}|${COLOUR}) )[1-9]\d{1,3}`,
     raw`[1-9]\d{2,3}(?= ${COLOUR}\b)`,
+    `${PEUGEOT}(?:${AND}${PEUGEOT}){1,6}`,
   ]),
   role('label', NAMED, [raw`(?<=\b(?:${PREPOSITION}|${NUMBER_WORD}[.°]?) |#|\bn°)[1-9]\d{0,2}`]),
   role('address', NAMED, [

@@ -11,7 +11,7 @@ export const CONNECTED = 2;
 export const FILLED = 3;
 export const APART = 4;
 
-const ENDS_PHRASE = /[,;.!?:] |[€£$%]| [+=] /;
+const ENDS_PHRASE = /[,;.!?:] |[€£$%]| \+ /;
 const MEANINGFUL = `(?<![a-z])(?!(?:${CONNECTOR}|${CUE}|${NUMBER_WORD})(?![a-z]))[a-z]+`;
 const MEANINGFUL_WORDS = new RegExp(MEANINGFUL, 'gi');
 const DIVIDING_WORD = new RegExp(`^${DIVIDER}$`, 'i');
@@ -21,6 +21,7 @@ export const meaningfulWords = (text) => text.match(MEANINGFUL_WORDS) ?? [];
 export const hasMeaningfulWord = (text) => text.search(MEANINGFUL_WORDS) >= 0;
 
 export function measureGap(gap) {
+  if (gap.includes(' = ')) return APART;
   if (!/[a-z]/i.test(gap)) return ENDS_PHRASE.test(gap) ? PUNCTUATED : BARE;
   const words = meaningfulWords(gap);
   if (words.length === 0) return CONNECTED;

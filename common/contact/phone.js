@@ -16,6 +16,7 @@ import {
 } from './shapes.js';
 
 const FEW_GROUPS = 3;
+const LAST_IN_LIST = / (?:and|et|en) $/i;
 const NORTH_AMERICAN_GROUPS = '3,3,4';
 
 const count = (groups) => digitsOf(groups).length;
@@ -57,12 +58,23 @@ function isWritten({ text, groups }) {
   });
 }
 
+/** Round amounts, or a rising list: "150, 300, 450", "118, 204 and 316". */
+function isEnumeration(chain) {
+  if (chain.some(hasPrefix)) return false;
+  const rises = chain.slice(1).every((group, index) => group.digits - chain[index].digits > 0);
+  const isListed = chain[1]?.gap === ', ' && LAST_IN_LIST.test(chain.at(-1).gap);
+  return (rises && isListed) || chain.every((group) => /[05]$/.test(group.digits));
+}
+
 const hasOneFiller = (chain) => chain.slice(2).every((group) => group.gap === chain[1].gap);
 
 /** "612, 345, 678", "20 then 12 then 34 then 56", "612 apple 345 pear 678". */
 function isDictated({ groups }) {
   const tiedBy = (limit) =>
-    chains(groups, (group, previous) => group.tie <= limit && isLoose(group) && isLoose(previous));
+    chains(
+      groups,
+      (group, previous) => group.tie <= limit && isLoose(group) && isLoose(previous),
+    ).filter((chain) => !isEnumeration(chain));
   return (
     tiedBy(CONNECTED).some((chain) => isLoose(chain[0]) && count(chain) >= MIN_DIGITS) ||
     tiedBy(FILLED).some(

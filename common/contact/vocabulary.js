@@ -6,7 +6,7 @@ export const anyOf = (entries) =>
 
 /** Name the number after them: "bay 214". */
 export const LABEL = anyOf(`
-  bay spot space slot stall floor level lvl deck row aisle lane zone area
+  bay spot (?<![0-9]_)space slot stall floor level lvl deck row aisle lane zone area
   section sector block building gate door entrance exit barrier ramp pillar column lot
   flat apartment apt unit suite room house office garage box boxen pump charger
   machine meter terminal platform pier dock berth junction route bus tram line park parking permit
@@ -87,9 +87,9 @@ export const CONNECTOR = anyOf(`
 
 /** Place a piece within a number that comes in several messages. */
 export const SEQUENCE_WORD = anyOf(`
-  then next followed starts? begins? ends? ending last final(?:ly)? rest middle part bit digits?
-  puis ensuite suivi debut suite commence fin enfin finit termine derniers? reste partie chiffres?
-  dan daarna vervolgens begint eindigt einde? laatste deel cijfers?
+  then next followed starts? begins? ends? ending finish(?:es)? last(?:ly)? final(?:ly)? rest middle part bit digits?
+  puis ensuite suivi debut suite commence fin enfin fini[rt] termine derniers? reste partie chiffres?
+  dan daarna vervolgens begint eindigt einde? laatste deel cijfers? tenslotte
 `);
 
 /** Set two numbers apart as two things: "214 or 215". */

@@ -1,0 +1,54 @@
+// Measures the check and holds it to its targets. `node --test common/contact/rates.test.js`
+// prints the rates.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { getCountries, getExampleNumber } from 'libphonenumber-js';
+import examples from 'libphonenumber-js/mobile/examples';
+import { findContact } from '../contact.js';
+
+const TARGETS = { plain: 1, disguised: 0.95, split: 0.95, honest: 0.99, honestThreads: 0.99 };
+const SENTENCES = [
+  '#',
+  'Sorry about the mirror, call me on #.',
+  'Place 214, je reviens à 17h45, # merci',
+  'Je lampen branden (#), groetjes',
+  'bay 14 # 10 min',
+];
+
+/** A case is one text or a thread, which is refused if any of its texts is. */
+function isRefused(sample) {
+  const thread = [sample].flat();
+  return thread.some((text, index) => findContact(text, thread.slice(0, index)));
+}
+
+function holdToTarget(context, kind, samples) {
+  const wrong = samples.filter((sample) => isRefused(sample) === kind.startsWith('honest'));
+  const right = samples.length - wrong.length;
+  context.diagnostic(`${right} of ${samples.length}`);
+  assert.ok(right / samples.length >= TARGETS[kind], JSON.stringify(wrong, null, 2));
+}
+
+for (const name of ['development', 'held-out']) {
+  const set = JSON.parse(readFileSync(new URL(`fixtures/${name}.json`, import.meta.url), 'utf8'));
+  for (const kind of Object.keys(TARGETS)) {
+    test(`meets its target on the model-labelled ${name} set: ${kind}`, (context) => {
+      holdToTarget(context, kind, set[kind]);
+    });
+  }
+}
+
+test("refuses every country's example number, in each form and sentence", (context) => {
+  const written = getCountries()
+    .map((country) => getExampleNumber(country, examples))
+    .flatMap((number) => [
+      number.formatInternational(),
+      number.number,
+      number.getURI(),
+      ...[number.formatNational(), number.nationalNumber].filter(
+        (form) => form.replace(/\D/g, '').length >= 8,
+      ),
+    ]);
+  const samples = written.flatMap((form) => SENTENCES.map((text) => text.replace('#', form)));
+  holdToTarget(context, 'plain', samples);
+});
