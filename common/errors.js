@@ -67,7 +67,6 @@ const TABLE = {
   limit_requests: [429, SLOW_DOWN],
   internal: [500, 'Something went wrong on our side. Please try again'],
   unavailable: [503, 'The service is not available right now. Please try again'],
-  storage_full: [503, 'The server has no room for this file right now. Please try again later'],
   mail_unavailable: [503, 'We could not send the email. Please try again'],
 };
 

@@ -119,6 +119,7 @@ model Vehicle {
   reminders Reminder[]
   mileage   MileageEntry[]
   expenses  Expense[]
+  totals    ExpenseTotal[]
   documents Document[]
 
   @@unique([ownerId, clientId])
@@ -330,6 +331,25 @@ model Expense {
 
   @@unique([userId, clientId])
   @@index([vehicleId, date, createdAt, id])
+}
+
+/// A month's sum of expenses, kept by triggers, so that showing totals never reads every expense.
+model ExpenseTotal {
+  vehicleId   String @db.Uuid
+  month       String
+  currency    String
+  amountMinor BigInt
+
+  vehicle Vehicle @relation(fields: [vehicleId], references: [id], onDelete: Cascade)
+
+  @@id([vehicleId, month, currency])
+}
+
+/// A file that may be on disk with no document: an upload under way, or one whose document has been
+/// deleted (a trigger adds those). The row outlives the file, so a crash can strand no file.
+model LooseFile {
+  storageKey String   @id
+  removeAt   DateTime @db.Timestamptz(3)
 }
 
 model Document {

@@ -33,7 +33,7 @@ export const newReminder = reminderFields
     error: 'reminder_needs_vehicle',
     path: ['vehicleId'],
   });
-export const renewal = z.object({ clientId, dueDate: calendarDate });
+export const renewal = reminderChange.extend({ clientId, dueDate: calendarDate });
 export const reminderQuery = pageQuery.extend({ vehicleId: id.optional() });
 
 const readingFields = z.object({

@@ -219,6 +219,22 @@ CREATE TABLE "Expense" (
     CONSTRAINT "Expense_pkey" PRIMARY KEY ("id")
 );
 
+CREATE TABLE "ExpenseTotal" (
+    "vehicleId" UUID NOT NULL,
+    "month" TEXT NOT NULL,
+    "currency" TEXT NOT NULL,
+    "amountMinor" BIGINT NOT NULL,
+
+    CONSTRAINT "ExpenseTotal_pkey" PRIMARY KEY ("vehicleId","month","currency")
+);
+
+CREATE TABLE "LooseFile" (
+    "storageKey" TEXT NOT NULL,
+    "removeAt" TIMESTAMPTZ(3) NOT NULL,
+
+    CONSTRAINT "LooseFile_pkey" PRIMARY KEY ("storageKey")
+);
+
 CREATE TABLE "Document" (
     "id" UUID NOT NULL,
     "userId" UUID NOT NULL,
@@ -360,6 +376,8 @@ ALTER TABLE "MileageEntry" ADD CONSTRAINT "MileageEntry_vehicleId_fkey" FOREIGN 
 ALTER TABLE "Expense" ADD CONSTRAINT "Expense_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 ALTER TABLE "Expense" ADD CONSTRAINT "Expense_vehicleId_fkey" FOREIGN KEY ("vehicleId") REFERENCES "Vehicle"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+ALTER TABLE "ExpenseTotal" ADD CONSTRAINT "ExpenseTotal_vehicleId_fkey" FOREIGN KEY ("vehicleId") REFERENCES "Vehicle"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 ALTER TABLE "Document" ADD CONSTRAINT "Document_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 

@@ -1,4 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import { removeLooseFiles } from '../services/garage/looseFiles.js';
 import { purgeDeletedAccounts } from '../services/leaving.js';
 import { sendUnreadMails } from '../services/unreadMail.js';
 import { MINUTE, SECOND } from '../utils/time.js';
@@ -8,6 +9,7 @@ import { removeExpiredRows, vacuumEmbedded } from './housekeeping.js';
 export const JOBS = [
   { run: sendUnreadMails, every: 5 * SECOND },
   { run: purgeDeletedAccounts, every: 30 * SECOND },
+  { run: removeLooseFiles, every: 10 * MINUTE },
   { run: removeExpiredRows, every: 10 * MINUTE },
   { run: vacuumEmbedded, every: 10 * MINUTE },
 ];

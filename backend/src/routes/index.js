@@ -2,6 +2,8 @@ import abuse from './abuse.js';
 import account from './account.js';
 import auth from './auth.js';
 import conversations from './conversations.js';
+import documents from './documents.js';
+import garage from './garage.js';
 import health from './health.js';
 import registry from './registry.js';
 import vehicles from './vehicles.js';
@@ -11,6 +13,8 @@ const GROUPS = {
   auth,
   account,
   vehicles,
+  garage,
+  documents,
   registry,
   abuse,
   health,

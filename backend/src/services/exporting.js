@@ -2,6 +2,7 @@ import { HOUR } from '../utils/time.js';
 import { deviceView, readProfile } from './account.js';
 import { viewBlocks } from './blocks.js';
 import { findAllSides, findMessages } from './conversationRows.js';
+import { exportRecords } from './garage/records.js';
 import { throttle } from './throttle.js';
 import { vehicleView, WITH_CLAIM } from './vehicles.js';
 import { conversationView, messageView, reportView } from './views.js';
@@ -41,6 +42,7 @@ export async function exportAccount(ctx, caller) {
     devices: (await db.device.findMany({ where: { userId } })).map(deviceView),
     vehicles: (await own(db.vehicle, { ownerId: userId }, WITH_CLAIM)).map(vehicleView),
     claims: (await own(db.plateClaim, { userId })).map(claimView),
+    ...(await exportRecords(ctx, caller)),
     conversations: await exportConversations(ctx, userId),
     blocks: await viewBlocks(ctx, caller, await own(db.block, { blockerId: userId })),
     reports: (await own(db.report, { reporterId: userId })).map(reportView),

@@ -1,6 +1,7 @@
 import { fromNow } from '../utils/time.js';
 import { freePlates } from './claims.js';
 import { announceClosed, closeConversations } from './closing.js';
+import { sweepFiles } from './garage/looseFiles.js';
 import { inAccountTransaction, lockAccount, lockConversations } from './locks.js';
 import { EVIDENCE_LIFE } from './reports.js';
 
@@ -55,6 +56,7 @@ export async function purgeDeletedAccounts(ctx) {
   for (const { id } of leaving) {
     announceClosed(ctx, await ctx.db.$transaction((tx) => purgeAccount(tx, id)));
   }
+  await sweepFiles(ctx);
   await ctx.db.report.deleteMany({
     where: {
       eraseAt: { not: null },

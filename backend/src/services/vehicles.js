@@ -3,6 +3,7 @@ import { VEHICLES_PER_ACCOUNT } from '@driver-messaging/common/limits';
 import { findPage } from '../utils/paging.js';
 import { announceHandover, releaseClaims, takeClaim, tryPlate } from './claims.js';
 import { announceClosed } from './closing.js';
+import { sweepFiles } from './garage/looseFiles.js';
 import { inAccountTransaction } from './locks.js';
 
 export const WITH_CLAIM = { claims: { where: { status: 'active' } } };
@@ -91,4 +92,5 @@ export async function removeVehicle(ctx, caller, id) {
     return parties;
   });
   announceClosed(ctx, closed);
+  await sweepFiles(ctx);
 }

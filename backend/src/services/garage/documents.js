@@ -1,0 +1,69 @@
+import { MIME_BY_EXTENSION } from '@driver-messaging/common/documents';
+import { Refusal } from '@driver-messaging/common/errors';
+import { DOCUMENT_LINK_SECONDS, DOCUMENTS_PER_VEHICLE } from '@driver-messaging/common/limits';
+import { fileTypeFromBuffer } from 'file-type';
+import { SECOND } from '../../utils/time.js';
+import { inAccountTransaction } from '../locks.js';
+import { readToken, signToken } from '../tokens.js';
+import { requireVehicle } from '../vehicles.js';
+import { readEncrypted, writeEncrypted } from './encryptedFiles.js';
+import { DOCUMENTS } from './kinds.js';
+import { keepFile, sweepFiles, withNewFile } from './looseFiles.js';
+import { insertOnce, removeRecord, requireRecord } from './records.js';
+
+const LINK_PURPOSE = 'document link';
+const SAMPLE_BYTES = 4100;
+
+/** The type comes from the first bytes. A file's name and declared type are never looked at. */
+async function storeContent(ctx, storageKey, stream) {
+  let sample = Buffer.alloc(0);
+  let sizeBytes = 0;
+  async function* measured() {
+    for await (const chunk of stream) {
+      if (sizeBytes < SAMPLE_BYTES) sample = Buffer.concat([sample, chunk]);
+      sizeBytes += chunk.length;
+      yield chunk;
+    }
+  }
+  await writeEncrypted(ctx, storageKey, measured());
+  const type = await fileTypeFromBuffer(sample.subarray(0, SAMPLE_BYTES));
+  const mime = MIME_BY_EXTENSION[type?.ext];
+  if (!mime) throw new Refusal('file_type', { field: 'file' });
+  return { storageKey, mime, sizeBytes };
+}
+
+/** `receive(store)` reads the upload, and resolves to its fields plus the result of `store(stream)`. */
+export async function addDocument(ctx, caller, vehicleId, receive) {
+  await requireVehicle(ctx.db, caller, vehicleId);
+  return withNewFile(ctx, async (storageKey) => {
+    const upload = await receive((stream) => storeContent(ctx, storageKey, stream));
+    return inAccountTransaction(ctx, caller, (tx) =>
+      insertOnce(tx, caller, DOCUMENTS, { ...upload, vehicleId }, async () => {
+        const count = await tx.document.count({ where: { vehicleId } });
+        if (count >= DOCUMENTS_PER_VEHICLE) throw new Refusal('document_limit');
+        await keepFile(tx, storageKey);
+      }),
+    ).then(DOCUMENTS.view);
+  });
+}
+
+export async function removeDocument(ctx, caller, id) {
+  await removeRecord(ctx, caller, DOCUMENTS, id);
+  await sweepFiles(ctx);
+}
+
+export async function linkToDocument(ctx, caller, id, origin) {
+  const document = await requireRecord(ctx.db, caller, DOCUMENTS, id);
+  const exp = Math.floor(Date.now() / SECOND) + DOCUMENT_LINK_SECONDS;
+  const token = signToken(ctx, LINK_PURPOSE, { sub: document.id, exp });
+  return { url: `${origin}/files/${token}`, expiresAt: new Date(exp * SECOND) };
+}
+
+/** A link is looked up afresh each time, so it dies with its document, vehicle or account. */
+export async function openLink(ctx, token) {
+  const id = readToken(ctx, LINK_PURPOSE, token)?.sub;
+  const user = { deletionRequestedAt: null, suspendedAt: null };
+  const document = id && (await ctx.db.document.findFirst({ where: { id, user } }));
+  if (!document) throw new Refusal('not_found');
+  return { document, content: await readEncrypted(ctx, document.storageKey) };
+}

@@ -1,0 +1,29 @@
+import { randomBytes } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import { documentsFolder } from '../../src/services/garage/encryptedFiles.js';
+
+const STARTS = {
+  jpeg: '\xFF\xD8\xFF\xE0\0\x10JFIF\0',
+  png: `\x89PNG\r\n\x1A\n\0\0\0\x0DIHDR${'\x01'.repeat(17)}\0\0\0\x01IDAT`,
+  heic: '\0\0\0\x18ftypheic\0\0\0\0mif1heic',
+  pdf: '%PDF-1.7\n',
+};
+
+/** `size` bytes that start as that kind of file does. */
+export function fileOf(kind, size = 5000) {
+  const start = Buffer.from(STARTS[kind], 'latin1');
+  return Buffer.concat([start, randomBytes(size - start.length)]);
+}
+
+export function documentForm(bytes, { name = 'scan', declared, ...fields } = {}) {
+  const form = new FormData();
+  const all = { title: 'Policy', type: 'insurance', ...fields };
+  for (const [field, value] of Object.entries(all)) form.append(field, value);
+  if (bytes) form.append('file', new Blob([bytes], { type: declared }), name);
+  return form;
+}
+
+export const upload = (driver, car, bytes = fileOf('pdf'), fields) =>
+  driver.post(`/vehicles/${car.id}/documents`, documentForm(bytes, fields));
+
+export const storedFiles = ({ ctx }) => readdir(documentsFolder(ctx.settings)).catch(() => []);
