@@ -1,6 +1,5 @@
 // Finds a phone number within one text.
 import { hasCue, isAnnounced, isInvited } from './cues.js';
-
 import { isDressed } from './dressed.js';
 import { NAMED } from './formats.js';
 import { BARE, chains, CONNECTED, FILLED, measureGap } from './gaps.js';
@@ -89,16 +88,18 @@ function isDictated({ groups }) {
 function isScattered({ text, groups }) {
   const loose = groups.filter(isLoose);
   if (count(loose) < MIN_DIGITS) return false;
-  const isFewAndCued = loose.length <= FEW_GROUPS && hasCue(text);
-  return loose.some((first, start) =>
-    someStretch(loose, start, (digits, stretch) => {
-      if (isMobile(digits) || isInvited(text, first) || isAnnounced(text, first)) return true;
+  const isCued = hasCue(text);
+  const isFewAndCued = isCued && loose.length <= FEW_GROUPS;
+  return loose.some((first, start) => {
+    const isIntroduced = isCued && (isInvited(text, first) || isAnnounced(text, first));
+    return someStretch(loose, start, (digits, stretch) => {
+      if (isIntroduced || isMobile(digits)) return true;
       if (digits.length < MIN_DIGITS_SCATTERED) return false;
       if (stretch.map((group) => group.digits.length).join() === NORTH_AMERICAN_GROUPS) return true;
       if (isFewAndCued || first.hasPlus || /^0\d\d/.test(first.digits)) return true;
       return /^0\d/.test(first.digits) && stretch.at(-1) === loose.at(-1) && isNational(digits);
-    }),
-  );
+    });
+  });
 }
 
 /** Takes the result of `readGroups`. */

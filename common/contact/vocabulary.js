@@ -11,10 +11,10 @@ export const LABEL = anyOf(`
   flat apartment apt unit suite room house office garage box boxen pump charger
   machine meter terminal platform pier dock berth junction route bus tram line park parking permit
   ticket badge (?<!area_)code pin keypad buzzer intercom ext extension postcode zip ref reference plate
-  reg registration model mileage odometer size pitch locker invoice claim facture dossier factuur
+  reg registration model[e]? mileage odometer size pitch locker invoice claim facture dossier factuur
   place emplacement etage niveaux? sous_sol rangee allee travee secteur batiment bat porte
   portail entree sortie pilier appartement appart chambre bureau borne pompe quai voie ligne
-  digicode interphone plaque immatriculation immat modele? compteur kilometrage cp
+  digicode interphone plaque immatriculation immat compteur kilometrage cp
   (?:parkeer)?(?:vak|vakken|plaats|plaatsen|plek|plekken|dek) verdieping laag rij gebouw blok
   poort deur hek ingang uitgang afrit slagboom kamer (?:laad)?paal pomp spoor perron lijn kenteken
   nummerplaat (?:kilometer|km_?|teller)stand huisnummer vergunning
