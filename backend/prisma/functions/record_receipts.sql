@@ -34,9 +34,10 @@ BEGIN
             AND ("senderId" = other."userId") IS TRUE
           ORDER BY "createdAt" DESC LIMIT 1
         ) ELSE other."sentUpTo" END AS "upTo",
-        EXISTS (
-          SELECT FROM "Block" WHERE "blockerId" = me."userId" AND "blockedUserId" = other."userId"
-        ) AS held
+        (
+          SELECT true FROM "Block"
+          WHERE "blockerId" = me."userId" AND "blockedUserId" = other."userId" LIMIT 1
+        ) IS NOT NULL AS held
       FROM "Party" me
       JOIN "Party" other ON other."conversationId" = me."conversationId" AND other.starter = NOT me.starter
       WHERE me."conversationId" = r."conversationId" AND (me."userId" = r."userId") IS TRUE

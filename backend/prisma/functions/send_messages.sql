@@ -27,9 +27,9 @@ BEGIN
   WITH judged AS MATERIALIZED (
     SELECT s.*, p.*, sender.nickname, sender."sentCount" + 1 AS "sendNumber",
       CASE
-        WHEN NOT EXISTS (SELECT FROM "Session" WHERE id = s."sessionId") THEN 'unauthorized'
-        WHEN EXISTS (
-          SELECT FROM "Message" WHERE "senderId" = s."userId" AND "clientId" = s."clientId"
+        WHEN (SELECT true FROM "Session" WHERE id = s."sessionId") IS NULL THEN 'unauthorized'
+        WHEN (
+          SELECT true FROM "Message" WHERE "senderId" = s."userId" AND "clientId" = s."clientId"
         ) THEN 'repeat'
         WHEN p.starter IS NULL THEN 'not_found'
         WHEN p.closed THEN 'conversation_closed'
@@ -50,12 +50,13 @@ BEGIN
         me."receivedUpTo" IS NOT NULL AS answered,
         c."closedAt" IS NOT NULL OR (c."expiresAt" <= at) IS TRUE AS closed,
         greatest(at, greatest(me."sentUpTo", other."sentUpTo") + interval '1 ms') AS "createdAt",
-        EXISTS (
-          SELECT FROM "Block" WHERE "conversationId" = c.id AND "blockerId" = me."userId"
+        (
+          SELECT true FROM "Block" WHERE "conversationId" = c.id AND "blockerId" = me."userId"
         ) AS blocked,
-        EXISTS (
-          SELECT FROM "Block" WHERE "blockerId" = other."userId" AND "blockedUserId" = me."userId"
-        ) AS withheld
+        (
+          SELECT true FROM "Block"
+          WHERE "blockerId" = other."userId" AND "blockedUserId" = me."userId" LIMIT 1
+        ) IS NOT NULL AS withheld
       FROM "Conversation" c
       -- IS TRUE keeps the planner off the index of all of the account's conversations.
       JOIN "Party" me ON me."conversationId" = c.id AND (me."userId" = s."userId") IS TRUE

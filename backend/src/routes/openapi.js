@@ -18,8 +18,8 @@ const operation = (route) => ({
   summary: route.summary,
   security: route.open ? [] : undefined,
   requestParams: {
-    path: route.path.includes(':id') ? z.object({ id }) : undefined,
-    query: route.query,
+    ...(route.path.includes(':id') && { path: z.object({ id }) }),
+    ...(route.query && { query: route.query }),
   },
   requestBody: route.form
     ? content('multipart/form-data', route.form)
