@@ -2,6 +2,8 @@ import { api, bearer, publicApi } from './api';
 import { currentSession, forgetSession, saveSession } from './session';
 import { workspaceOf } from './workspace';
 
+const EXPORT_TIMEOUT_MS = 120_000;
+
 export const PROFILE = ['profile'];
 
 export const requestCode = (email) => publicApi.post('/auth/code', { email });
@@ -17,19 +19,20 @@ export async function signIn({ email, code }) {
   const profile = await publicApi.get('/account', { headers: bearer(token) });
   verified = null;
   await saveSession({ accountId: profile.id, token, refreshToken, country: profile.country });
-  workspaceOf(profile.id).queryClient.setQueryData(PROFILE, profile);
 }
 
 export const getProfile = () => api.get('/account');
 
 export async function updateProfile(change) {
   const profile = await api.patch('/account', change);
+  if (currentSession()?.accountId !== profile.id) return;
+  const { queryClient } = workspaceOf(profile.id);
+  await queryClient.cancelQueries({ queryKey: PROFILE });
+  queryClient.setQueryData(PROFILE, profile);
   await saveSession({ ...currentSession(), country: profile.country });
-  return profile;
 }
 
-async function leavePhone(accountId) {
-  const { storage } = workspaceOf(accountId);
+async function leavePhone(storage) {
   await forgetSession();
   await storage.erase();
 }
@@ -37,6 +40,16 @@ async function leavePhone(accountId) {
 /** The phone forgets the account at once, even when the server cannot be told. */
 export async function signOut() {
   const { accountId, refreshToken } = currentSession();
-  await leavePhone(accountId);
+  await leavePhone(workspaceOf(accountId).storage);
   await publicApi.post('/auth/sign-out', { refreshToken }).catch(() => {});
 }
+
+export async function deleteAccount() {
+  const { accountId } = currentSession();
+  // The server ends the live connection first, which may close the workspace before it answers.
+  const { storage } = workspaceOf(accountId);
+  await api.delete('/account');
+  await leavePhone(storage);
+}
+
+export const fetchExport = () => api.get('/export', { timeout: EXPORT_TIMEOUT_MS });

@@ -1,4 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { keepRecentMessages } from './messagingCache';
 
 const WRITE_EVERY_MS = 250;
 
@@ -9,7 +10,7 @@ const asSuccess = (query) => ({
 });
 
 function prepare(client) {
-  const queries = client.clientState.queries.map(asSuccess);
+  const queries = keepRecentMessages(client.clientState.queries).map(asSuccess);
   return { ...client, clientState: { ...client.clientState, queries } };
 }
 

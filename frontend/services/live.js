@@ -11,7 +11,7 @@ const RETRY_MS = 3000;
 const events = createSignal();
 let socket = null;
 
-/** Listens to a server event, or to 'connect', 'disconnect' and 'connect_error'. */
+/** Listens to a server event, or to 'connect' and 'unreachable'. */
 export const onLive = (name, handler) =>
   events.subscribe((event, payload) => event === name && handler(payload));
 
@@ -32,8 +32,7 @@ export function openLiveChannel() {
 
   // socket.io retries a lost connection itself, but not one that the server refused or ended.
   channel.on('connect_error', async (error) => {
-    events.emit('connect_error');
-    if (channel.active) return;
+    if (channel.active) return events.emit('unreachable');
     const expired = error.data?.code === 'unauthorized';
     if (expired) await refreshSession(offeredToken).catch(() => {});
     clearTimeout(timer);
@@ -41,7 +40,6 @@ export function openLiveChannel() {
     justRefreshed = expired;
   });
   channel.on('disconnect', (reason) => {
-    events.emit('disconnect');
     if (reason === 'io server disconnect') connect();
   });
   channel.on('connect', () => {

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-function simplify({ granted, canAskAgain }) {
-  if (granted) return 'granted';
+// On Android `granted` stays true when the app's notifications are switched off; `status` does not.
+function simplify({ status, granted, canAskAgain }) {
+  if (granted) return status === 'granted' ? 'granted' : 'denied';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 

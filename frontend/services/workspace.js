@@ -1,8 +1,10 @@
 import { createAccountStorage } from './accountStorage';
 import { createQueryClient } from './cache';
+import { eraseExport } from './exportFile';
 import { OUTBOX_PREFIX } from './outbox/entries';
 import { kinds } from './outbox/kinds';
 import { createOutbox } from './outbox/outbox';
+import { pushGateway } from './pushGateway';
 import { currentSession, onSessionChange } from './session';
 
 let open = null;
@@ -24,4 +26,6 @@ onSessionChange(() => {
   open.outbox.stop();
   open.storage.erase({ except: OUTBOX_PREFIX });
   open = null;
+  pushGateway.clear();
+  eraseExport();
 });

@@ -12,8 +12,18 @@ import { colors, space } from './tokens';
 /**
  * A whole screen, clear of the status bar, the home bar and the keyboard. Its body scrolls, unless
  * `scroll` is false because the body is a list. `tab` says that the tab bar lies beneath it.
+ * `strip` and `footer` stay in place above and below the body.
  */
-export function Screen({ scroll = true, tab, white, footer, contentStyle, children, ...header }) {
+export function Screen({
+  scroll = true,
+  tab,
+  white,
+  strip,
+  footer,
+  contentStyle,
+  children,
+  ...header
+}) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottom = tab ? 0 : insets.bottom;
@@ -36,6 +46,7 @@ export function Screen({ scroll = true, tab, white, footer, contentStyle, childr
       style={[styles.fill, ground]}
     >
       {header.title ? <Header back={!tab} {...header} /> : <View style={{ height: insets.top }} />}
+      {strip}
       {scroll ? (
         <>
           <KeyboardAwareScrollView

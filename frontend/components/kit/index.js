@@ -4,6 +4,7 @@ export { Chip, Chips, ChipStrip } from './Chips';
 export { CountryPicker } from './Country';
 export { controlStyles, Field, FieldError } from './Field';
 export { ChipsField, FormField, SubmitButton } from './Form';
+export { GrowingInput } from './GrowingInput';
 export { Icon, IconCircle } from './Icon';
 export { Input } from './Input';
 export { List } from './List';

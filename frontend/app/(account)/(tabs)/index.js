@@ -1,7 +1,84 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Screen } from '../../../components/kit';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  EmptyState,
+  List,
+  PermissionBanner,
+  QueryState,
+  Screen,
+  space,
+} from '../../../components/kit';
+import { InboxRow } from '../../../components/messages/InboxRow';
+import { MoreRows } from '../../../components/messages/MoreRows';
+import { OfflineStrip } from '../../../components/messages/OfflineStrip';
+import { useDrafts } from '../../../hooks/useDrafts';
+import { useInbox } from '../../../hooks/useInbox';
+import { useProfile } from '../../../hooks/useProfile';
+import { useVehicles } from '../../../hooks/useVehicles';
 
-export default function Tab() {
-  const { t } = useTranslation();
-  return <Screen tab title={t('tabs.messages')} />;
+export default function MessagesTab() {
+  const { t } = useTranslation('messages');
+  const { query, rows } = useInbox();
+  const draftOf = useDrafts();
+  const hasCar = useVehicles().data?.length > 0;
+  const wantsAlerts = useProfile().data?.notifyMessages;
+  const empty = rows.length === 0;
+
+  const banner = wantsAlerts && (
+    <PermissionBanner
+      effect={t('permission')}
+      offer={hasCar || !empty}
+      style={!empty && styles.banner}
+    />
+  );
+  async function loadMore() {
+    // Asking during a refetch only joins that refetch.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  return (
+    <Screen
+      tab
+      title={t('kit:tabs.messages')}
+      strip={<OfflineStrip />}
+      scroll={empty}
+      footer={
+        <Button
+          icon="pencil-outline"
+          label={t('compose.title')}
+          onPress={() => router.navigate('/compose')}
+        />
+      }
+    >
+      {empty ? (
+        <>
+          {banner}
+          {query.data ? (
+            <EmptyState
+              icon="message-text-outline"
+              title={t('inbox.empty')}
+              hint={t(hasCar ? 'inbox.hint' : 'inbox.hintWithoutCar')}
+            />
+          ) : (
+            <QueryState query={query} />
+          )}
+        </>
+      ) : (
+        <List
+          data={rows}
+          renderItem={({ item }) => <InboxRow row={item} draft={draftOf(item.conversation)} />}
+          ListHeaderComponent={banner || null}
+          ListFooterComponent={
+            query.hasNextPage ? <MoreRows failed={query.isError} onRetry={loadMore} /> : null
+          }
+          onEndReached={loadMore}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ banner: { marginBottom: space.row } });

@@ -1,0 +1,108 @@
+import { normalisePlate } from '@driver-messaging/common/plates';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { composeSchema } from '../../components/compose/composeSchema';
+import { QuickReplyTiles } from '../../components/compose/QuickReplyTiles';
+import { SenderCard } from '../../components/compose/SenderCard';
+import { FormField, PlateField, Screen, SubmitButton } from '../../components/kit';
+import { CharacterCount } from '../../components/messages/CharacterCount';
+import { useSession } from '../../context/SessionContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { usePlateRecord } from '../../hooks/usePlateRecord';
+import { useSendMessage } from '../../hooks/useSendMessage';
+import { useVehicles } from '../../hooks/useVehicles';
+import { useZodForm } from '../../hooks/useZodForm';
+import { conversationHref } from '../../utils/address';
+import { draftProblem, shownWhileTyping } from '../../utils/draftProblem';
+import { joinParts } from '../../utils/wording';
+
+/** Says where the message will go, so that a typo is seen. */
+function usePreview(typed, country) {
+  const { t } = useTranslation('messages');
+  const { plate } = normalisePlate(typed);
+  const record = usePlateRecord(plate, country);
+  if (!plate) return t('compose.plateHint');
+  const car = [record?.colour, record?.make].filter(Boolean).join(' ');
+  return joinParts(t('compose.to', { plate }), t(`countries:${country}`), car);
+}
+
+export default function Compose() {
+  const { t } = useTranslation('messages');
+  const params = useLocalSearchParams();
+  const session = useSession();
+  const send = useSendMessage();
+  const notifications = useNotificationPermission();
+  const vehicles = useVehicles();
+  const cars = vehicles.data?.filter((vehicle) => vehicle.claimed) ?? [];
+  const [carId, setCarId] = useState(null);
+  const car = cars.find(({ id }) => id === carId) ?? cars.at(-1);
+
+  const form = useZodForm(composeSchema(cars), {
+    plate: params.plate ?? '',
+    country: params.country ?? session.country,
+    quickCode: null,
+    body: '',
+  });
+  const values = useWatch({ control: form.control });
+  const preview = usePreview(values.plate, values.country);
+  const allowLeaving = useLeaveGuard(values.body.trim() !== '');
+
+  const submit = form.submit(async ({ plate, country, contents }) => {
+    const address = { plate, country, vehicleId: car?.id, fromPlate: car?.plate };
+    for (const content of contents) await send({ address }, content);
+    allowLeaving();
+    router.replace(conversationHref({ address }));
+    // A reply is now expected, so it is clear what notifications are for.
+    notifications.ask();
+  });
+
+  function changeCountry(country) {
+    form.setValue('country', country);
+    form.clearErrors('plate');
+  }
+
+  return (
+    <Screen
+      white
+      title={t('compose.title')}
+      footer={
+        <SubmitButton
+          form={form}
+          icon="send"
+          label={t('send')}
+          disabled={vehicles.isPending}
+          onPress={submit}
+        />
+      }
+    >
+      <FormField
+        form={form}
+        name="plate"
+        as={PlateField}
+        autoFocus={!params.plate}
+        hint={preview}
+        country={values.country}
+        onCountryChange={changeCountry}
+      />
+      <FormField
+        form={form}
+        name="quickCode"
+        as={QuickReplyTiles}
+        label={t('compose.quickReplies')}
+      />
+      <FormField
+        form={form}
+        name="body"
+        multiline
+        label={t(values.quickCode ? 'compose.addWords' : 'compose.ownWords')}
+        aside={<CharacterCount text={values.body} />}
+        error={shownWhileTyping(draftProblem(values.body))}
+        onChange={() => form.clearErrors('quickCode')}
+      />
+      {!vehicles.isPending && <SenderCard cars={cars} car={car} onChange={setCarId} />}
+    </Screen>
+  );
+}

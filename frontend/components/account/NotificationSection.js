@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, Switch } from 'react-native';
+import { useToast } from '../../context/ToastContext';
+import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { updateProfile } from '../../services/account';
+import { colors, Row } from '../kit';
+import { Section } from './Section';
+
+const SWITCHES = [
+  { name: 'notifyMessages', icon: 'message-text-outline', needsPermission: true },
+  { name: 'notifyReminders', icon: 'calendar-clock-outline', needsPermission: true },
+  { name: 'emailWhenUnread', icon: 'email-outline' },
+];
+const TRACK = { true: colors.ink, false: colors.strongBorder };
+const BROWSER_THUMB = Platform.select({ web: { activeThumbColor: colors.surface } });
+
+/** Moves at once, and moves back if the server cannot be told. */
+function SwitchRow({ name, icon, needsPermission, saved }) {
+  const { t } = useTranslation('account');
+  const toast = useToast();
+  const notifications = useNotificationPermission();
+  const [wanted, setWanted] = useState(null);
+  const label = t(`switches.${name}`);
+
+  async function change(on) {
+    if (wanted !== null) return;
+    setWanted(on);
+    if (on && needsPermission) notifications.ask();
+    await updateProfile({ [name]: on }).catch(toast.showError);
+    // The cache tells its readers of the saved value on the next tick.
+    setTimeout(() => setWanted(null));
+  }
+
+  return (
+    <Row
+      icon={icon}
+      label={label}
+      hint={t(`switches.${name}Hint`)}
+      trailing={
+        <Switch
+          aria-label={label}
+          value={wanted ?? saved}
+          onValueChange={change}
+          trackColor={TRACK}
+          thumbColor={colors.surface}
+          style={styles.switch}
+          {...BROWSER_THUMB}
+        />
+      }
+    />
+  );
+}
+
+export function NotificationSection({ profile }) {
+  const { t } = useTranslation('account');
+  return (
+    <Section title={t('settings.notifications')}>
+      {SWITCHES.map((props) => (
+        <SwitchRow key={props.name} saved={profile[props.name]} {...props} />
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: Platform.select({ web: { width: 48, height: 26 }, default: {} }),
+});

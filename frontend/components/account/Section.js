@@ -1,0 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+import { Card, colors, space, Text } from '../kit';
+
+export function Section({ title, children }) {
+  return (
+    <View style={styles.section}>
+      <Text variant="label" heading={2} color={colors.secondary} style={styles.title}>
+        {title}
+      </Text>
+      <Card style={styles.card}>{children}</Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 6 },
+  title: { paddingHorizontal: space.xs },
+  card: { paddingVertical: 6 },
+});

@@ -1,0 +1,15 @@
+import { MESSAGE_MAX_CHARACTERS } from '@driver-messaging/common/limits';
+import { countCharacters } from '@driver-messaging/common/text';
+import { colors, Text } from '../kit';
+
+/** Shown once the text has `from` characters. */
+export function CharacterCount({ text, from = 0, style }) {
+  const count = countCharacters(text.trim());
+  if (count < from) return null;
+  const color = count > MESSAGE_MAX_CHARACTERS ? colors.destructiveText : undefined;
+  return (
+    <Text variant="caption" color={color} style={style}>
+      {`${count}/${MESSAGE_MAX_CHARACTERS}`}
+    </Text>
+  );
+}

@@ -1,0 +1,3 @@
+// The system starts the background check without drawing anything, so it is defined before routes.
+import './services/backgroundCheck';
+import 'expo-router/entry';

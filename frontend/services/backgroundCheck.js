@@ -1,0 +1,29 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as TaskManager from 'expo-task-manager';
+import { announceMissed } from './announcements';
+import { currentSession, readSession } from './session';
+import { workspaceOf } from './workspace';
+
+const TASK = 'check-for-messages';
+const SHORTEST_INTERVAL_MINUTES = 15;
+
+TaskManager.defineTask(TASK, async () => {
+  try {
+    const session = currentSession() ?? (await readSession());
+    if (session) {
+      const { outbox, storage } = workspaceOf(session.accountId);
+      await outbox.flush();
+      await announceMissed(storage);
+    }
+    return BackgroundTask.BackgroundTaskResult.Success;
+  } catch {
+    return BackgroundTask.BackgroundTaskResult.Failed;
+  }
+});
+
+/** Asks the system to send what waits and look for messages now and then. It decides when. */
+export async function scheduleBackgroundCheck() {
+  if ((await BackgroundTask.getStatusAsync()) !== BackgroundTask.BackgroundTaskStatus.Available)
+    return;
+  await BackgroundTask.registerTaskAsync(TASK, { minimumInterval: SHORTEST_INTERVAL_MINUTES });
+}
