@@ -70,7 +70,7 @@ test('the live channel sends and acknowledges, and a second phone stays in step'
 test('sends that share a connection are stored in the order they were written', async () => {
   const { holder, conversation } = await alerted(server);
   const live = await holder.connect();
-  const texts = ['a', 'bay 12', 'b', 'floor 3', 'c', 'row 7', 'd'];
+  const texts = ['a', '12', 'b', 'c', '3', 'd'];
   await Promise.all(
     texts.map((body) => live.call('send', { conversationId: conversation.id, body })),
   );

@@ -16,7 +16,7 @@ const UNDELIVERED = `
 export const createReceiptQueue = (ctx) =>
   createBatcher({
     lanes: 1,
-    keysOf: (receipt) => [receipt.conversationId],
+    keyOf: (receipt) => receipt.conversationId,
     async run(receipts) {
       const [{ results }] = await ctx.sql('SELECT record_receipts($1::text::json, $2) AS results', [
         JSON.stringify(receipts),

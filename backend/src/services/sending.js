@@ -27,13 +27,29 @@ export async function runSends({ settings }, sql, sends) {
   return results;
 }
 
-/** Sends that arrive together share one round trip and one commit. */
-export const createSendQueue = (ctx, lanes) =>
-  createBatcher({
+/**
+ * `storeMessage` for every caller of this process. Sends that arrive together share one round trip
+ * and one commit. An account's own sends take turns, so they keep their order even when one needs
+ * a second trip.
+ */
+export function createSendQueue(ctx, lanes) {
+  const submit = createBatcher({
     lanes,
-    keysOf: (send) => [send.userId, send.conversationId],
+    keyOf: (send) => send.conversationId,
     run: (sends) => runSends(ctx, ctx.sql, sends),
   });
+  const lastSends = new Map();
+  return async (caller, input) => {
+    const store = () => storeMessage(submit, caller, input);
+    const storing = lastSends.get(caller.userId)?.then(store, store) ?? store();
+    lastSends.set(caller.userId, storing);
+    try {
+      return await storing;
+    } finally {
+      if (lastSends.get(caller.userId) === storing) lastSends.delete(caller.userId);
+    }
+  };
+}
 
 function refusalFor({ outcome, retryAt }) {
   if (outcome === 'limit_per_minute') {
@@ -94,7 +110,7 @@ export const findByClientId = (db, { userId }, clientId) =>
 
 /** `origin` is the live connection that the message came by, if any. */
 export async function sendMessage(ctx, caller, input, origin) {
-  const stored = await storeMessage(ctx.queueSend, caller, input);
+  const stored = await ctx.queueSend(caller, input);
   if (stored) return announceMessage(ctx, stored, origin);
   const first = await findByClientId(ctx.db, caller, input.clientId);
   return messageView(first, await requireSide(ctx.sql, caller.userId, first.conversationId));

@@ -5,20 +5,19 @@ const MAX_BATCH_SIZE = 128;
  * Nothing waits for a batch to fill: a call leaves in the same turn of the event loop if a lane is
  * free. Items that share a key never run together, and keep their order.
  */
-export function createBatcher({ run, keysOf, lanes }) {
+export function createBatcher({ run, keyOf, lanes }) {
   const running = new Set();
   let waiting = [];
   let freeLanes = lanes;
   let scheduled = false;
 
   function takeBatch() {
-    const taken = new Set(running);
     const batch = [];
     waiting = waiting.filter((call) => {
-      const stays = batch.length === MAX_BATCH_SIZE || call.keys.some((key) => taken.has(key));
-      for (const key of call.keys) taken.add(key);
-      if (!stays) batch.push(call);
-      return stays;
+      if (batch.length === MAX_BATCH_SIZE || running.has(call.key)) return true;
+      running.add(call.key);
+      batch.push(call);
+      return false;
     });
     return batch;
   }
@@ -27,8 +26,6 @@ export function createBatcher({ run, keysOf, lanes }) {
     scheduled = false;
     const batch = takeBatch();
     if (batch.length === 0) return;
-    const keys = batch.flatMap((call) => call.keys);
-    for (const key of keys) running.add(key);
     freeLanes -= 1;
     if (batch.length === MAX_BATCH_SIZE) schedule();
     try {
@@ -37,7 +34,7 @@ export function createBatcher({ run, keysOf, lanes }) {
     } catch (error) {
       for (const call of batch) call.reject(error);
     }
-    for (const key of keys) running.delete(key);
+    for (const call of batch) running.delete(call.key);
     freeLanes += 1;
     schedule();
   }
@@ -50,7 +47,7 @@ export function createBatcher({ run, keysOf, lanes }) {
 
   return (item) =>
     new Promise((resolve, reject) => {
-      waiting.push({ item, keys: keysOf(item), resolve, reject });
+      waiting.push({ item, key: keyOf(item), resolve, reject });
       schedule();
     });
 }
