@@ -1,0 +1,71 @@
+import assert from 'node:assert/strict';
+import { STAND_IN_CODE } from './server.js';
+import { eventually, field, tap } from './screen.js';
+
+let plates = 0;
+/** A made-up plate that no other test of this file uses. */
+export const newPlate = () => `ZZ${++plates}TST`;
+
+export async function signInThroughScreens(page, email) {
+  await field(page, 'Email').fill(email);
+  await tap(page, 'Send code');
+  await field(page, '6-digit code').fill(STAND_IN_CODE);
+}
+
+/** From the inbox: the plate and three taps. */
+export async function sendAlert(page, plate, tile = 'Your lights are on') {
+  await tap(page, 'Message a driver');
+  await field(page, 'Number plate').fill(plate);
+  await page.getByRole('radio', { name: tile }).click();
+  await tap(page, 'Send');
+}
+
+export async function say(page, words) {
+  await field(page, 'Write a message').fill(words);
+  await tap(page, 'Send');
+}
+
+export const inboxRow = (page, name) =>
+  page.getByRole('button', { name: new RegExp(`^${name}.*,`) });
+
+/** The bubbles that are drawn, top to bottom, as a screen reader says them, without their times. */
+export const bubbles = (page) =>
+  page.getByRole('article').evaluateAll((elements) =>
+    elements
+      .filter((element) => element.checkVisibility({ opacityProperty: true }))
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((element) => element.ariaLabel.replace(/, \d+:\d+/, '')),
+  );
+
+export const seeBubbles = (page, expected) =>
+  eventually(async () => assert.deepEqual(await bubbles(page), expected));
+
+/** What the server holds for this driver, oldest first. */
+export async function storedTexts(driver, { id }) {
+  const { items } = await driver.api('GET', `/conversations/${id}/messages`);
+  return items.map((message) => message.body ?? message.quickCode).reverse();
+}
+
+/** A holder, a sender, and the conversation that the sender's alert began. */
+export async function startConversation(world, senderOptions) {
+  const holder = await world.driver({ plate: newPlate(), nickname: 'Ada' });
+  const sender = await world.driver({ nickname: 'Ben', ...senderOptions });
+  const { conversation } = await sender.write(holder.plate, { quickCode: 'lights_on' });
+  return { holder, sender, conversation, route: `/conversation/${conversation.id}` };
+}
+
+export const setHidden = (page, hidden) =>
+  page.evaluate(
+    (state) => {
+      Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    hidden ? 'hidden' : 'visible',
+  );
+
+export const raised = (page) =>
+  page.evaluate(() => window.raised.map(({ title, body }) => ({ title, body })));
+
+/** The app registers its device once the live channel is up. */
+export const untilLive = (page) =>
+  eventually(() => assert.ok(page.line.requests.includes('POST /devices')));

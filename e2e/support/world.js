@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { after, afterEach, before } from 'node:test';
+import { chromium } from 'playwright-core';
+import { openLine } from './line.js';
+import { startServer } from './server.js';
+
+const PATIENCE_MS = 45_000;
+
+const findChromium = () =>
+  process.env.CHROMIUM_PATH ||
+  process.env.PATH.split(path.delimiter)
+    .map((folder) => path.join(folder, 'chromium'))
+    .find(existsSync);
+
+/** Runs in the page. Keeps the notifications that it raises where a test can read and tap them. */
+function recordNotifications(permission) {
+  window.raised = [];
+  window.Notification = class {
+    static permission = permission;
+    static requestPermission = async () => (window.Notification.permission = 'granted');
+    constructor(title, options) {
+      window.raised.push(Object.assign(this, { title }, options));
+    }
+    close() {}
+  };
+}
+
+/**
+ * A server and a browser for the tests of one file. The result has the server's `driver`, `signIn`
+ * and `restart`, and `phone`. A test fails if one of its pages throws or breaks the content policy.
+ */
+export function setUpWorld(settings) {
+  const world = { phone };
+  let browser;
+  let phones = [];
+
+  before(async () => {
+    const launch = chromium.launch({ executablePath: findChromium() });
+    Object.assign(world, await startServer(settings));
+    browser = await launch;
+  });
+  afterEach(async () => {
+    const used = phones;
+    phones = [];
+    for (const { page, line } of used) {
+      await page.context().close();
+      line.close();
+    }
+    assert.deepEqual(
+      used.flatMap(({ faults }) => faults),
+      [],
+    );
+  });
+  after(() => Promise.all([browser?.close(), world.close?.()]));
+
+  /**
+   * The app at phone size, signed in as `driver` if there is one. `route` is a path within the app,
+   * `notifications` the browser's permission, and other options go to Playwright's `newContext`.
+   */
+  async function phone(
+    driver,
+    { route = '/', width = 390, height = 844, notifications = 'granted', ...options } = {},
+  ) {
+    const line = await openLine(world.url);
+    const localStorage = [];
+    if (driver) {
+      const { token, refreshToken } = await world.signIn(driver.email);
+      const session = { accountId: driver.id, token, refreshToken, country: driver.country };
+      localStorage.push({ name: 'session', value: JSON.stringify(session) });
+    }
+    const context = await browser.newContext({
+      viewport: { width, height },
+      locale: 'en-GB',
+      storageState: { cookies: [], origins: [{ origin: line.url, localStorage }] },
+      ...options,
+    });
+    context.setDefaultTimeout(PATIENCE_MS);
+    await context.addInitScript(recordNotifications, notifications);
+    const page = await context.newPage();
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    page.on(
+      'console',
+      (line) => /Content.Security.Policy/.test(line.text()) && faults.push(line.text()),
+    );
+    phones.push({ page, line, faults });
+    const go = (to) => page.goto(`${line.url}/app${to}`);
+    await go(route);
+    return Object.assign(page, { line, go });
+  }
+
+  return world;
+}
