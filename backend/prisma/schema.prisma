@@ -262,7 +262,7 @@ model Report {
   @@index([eraseAt])
 }
 
-/// What support did. `subjectId` is a report, claim or account, and is cleared with the account.
+/// What support did. `subjectId` is a report or an account; it and the note go with the account.
 model SupportAction {
   id        String   @id @default(uuid()) @db.Uuid
   action    String

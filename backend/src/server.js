@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { isIPv6 } from 'node:net';
 import { createApp } from '../app.js';
+import { openSupportSocket } from './cli/socket.js';
 import { openContext } from './config/context.js';
 import { startJobs } from './jobs/index.js';
 import { openChannel } from './socket/channel.js';
@@ -39,9 +40,10 @@ export async function serve(settings, { log, jobs = true } = {}) {
   });
   ctx.publicUrl = settings.PUBLIC_URL ?? url;
   const stopJobs = jobs ? startJobs(ctx) : null;
+  const closeSupportSocket = await openSupportSocket(ctx);
 
   async function close() {
-    await Promise.all([drain(httpServer), channel.close(), stopJobs?.()]);
+    await Promise.all([drain(httpServer), channel.close(), stopJobs?.(), closeSupportSocket?.()]);
     await ctx.close();
   }
   return { ctx, url, close };

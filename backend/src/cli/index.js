@@ -1,17 +1,54 @@
-import { Command } from 'commander';
-import { OperatorError } from '../utils/OperatorError.js';
+import { Command, CommanderError } from 'commander';
+import { COMMANDS, GROUPS } from './commands/index.js';
+import { dispatch } from './dispatch.js';
+import { EXIT_USAGE, runReporting } from './running.js';
 import { serveCommand } from './serve.js';
+import { createTerminal, printable } from './terminal.js';
+
+/** A command's arguments and options as one object, by name. */
+const inputOf = ({ registeredArguments, processedArgs }, options) => ({
+  ...options,
+  ...Object.fromEntries(registeredArguments.map((arg, at) => [arg.name(), processedArgs[at]])),
+});
+
+function buildProgram(terminal) {
+  async function finish(work) {
+    process.exitCode = await runReporting(terminal, work);
+  }
+
+  const program = new Command('driver-messaging-car-manager')
+    .description('Serves the backend and the app. Its subcommands are the support tool.')
+    .helpCommand(true)
+    .showHelpAfterError()
+    .configureOutput({ outputError: (text, write) => write(`${printable(text.trim())}\n`) })
+    .exitOverride()
+    .allowExcessArguments()
+    .action((_options, { args }) =>
+      args.length > 0 ? program.error(`error: unknown command '${args[0]}'`) : finish(serveCommand),
+    );
+
+  const groups = new Map(
+    Object.entries(GROUPS).map(([name, about]) => [name, program.command(name).description(about)]),
+  );
+  for (const entry of COMMANDS) {
+    const [first, second] = entry.name.split(' ');
+    const command = second ? groups.get(first).command(second) : program.command(first);
+    command.description(entry.summary).allowExcessArguments(false);
+    entry.declare(command);
+    command.action(() => finish(() => dispatch(entry, inputOf(command, command.opts()), terminal)));
+  }
+  return program;
+}
 
 /** With no subcommand, serves. */
 export async function runCommandLine(argv) {
-  const program = new Command('driver-messaging-car-manager')
-    .description('Serves the backend and the app. Its subcommands are the support tool.')
-    .action(serveCommand);
+  const terminal = createTerminal(async (stream, text) => {
+    await new Promise((resolve) => process[stream].write(text, resolve));
+  });
   try {
-    await program.parseAsync(argv);
+    await buildProgram(terminal).parseAsync(argv);
   } catch (error) {
-    if (!(error instanceof OperatorError)) throw error;
-    console.error(error.message);
-    process.exitCode = 1;
+    if (!(error instanceof CommanderError)) throw error;
+    process.exitCode = error.exitCode && EXIT_USAGE;
   }
 }

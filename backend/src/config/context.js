@@ -14,8 +14,8 @@ import { checkSecretFitsDatabase, openSecrets } from './secrets.js';
 export async function openContext(settings, { log = createLog(settings), serving = false } = {}) {
   await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 });
   const database = await openDatabase(settings, log);
-  const { db, sql, lanes } = database;
-  const ctx = { settings, log, db, sql, mail: createMail(settings) };
+  const { db, sql, withConnection, lanes } = database;
+  const ctx = { settings, log, db, sql, withConnection, mail: createMail(settings) };
   try {
     ctx.secrets = await openSecrets(settings);
     await checkSecretFitsDatabase(ctx);

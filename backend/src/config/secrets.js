@@ -19,9 +19,12 @@ async function readOrGenerate(file) {
   return (await readFile(file, 'utf8')).trim();
 }
 
+export const readSecret = async (settings) =>
+  settings.SECRET ?? (await readOrGenerate(secretFile(settings)));
+
 /** Derives one 256-bit key per purpose from the installation's secret. */
 export async function openSecrets(settings) {
-  const secret = settings.SECRET ?? (await readOrGenerate(secretFile(settings)));
+  const secret = await readSecret(settings);
   const keys = new Map();
 
   function key(purpose) {

@@ -13,6 +13,7 @@ export async function vacuumEmbedded({ settings, sql }) {
   if (settings.DATABASE_URL) return;
   const tables = await sql(`
     SELECT relid::regclass::text AS name FROM pg_stat_user_tables
-    WHERE greatest(n_dead_tup, n_mod_since_analyze) > 50 + n_live_tup / 10`);
+    WHERE schemaname = current_schema()
+      AND greatest(n_dead_tup, n_mod_since_analyze) > 50 + n_live_tup / 10`);
   for (const { name } of tables) await sql(`VACUUM (ANALYZE) ${name}`);
 }

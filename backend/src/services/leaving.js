@@ -42,8 +42,12 @@ async function purgeAccount(tx, userId) {
       SELECT FROM "Party" WHERE "conversationId" = c.id AND "userId" <> ${userId}::uuid
         AND coalesce("sentUpTo", "receivedUpTo") IS NOT NULL
     )`;
+  const reports = await tx.report.findMany({
+    where: { OR: [{ reporterId: userId }, { reportedUserId: userId }] },
+    select: { id: true },
+  });
   await tx.supportAction.updateMany({
-    where: { subjectId: userId },
+    where: { subjectId: { in: [userId, ...reports.map((report) => report.id)] } },
     data: { subjectId: null, note: null },
   });
   // Every other row of the account follows by its foreign key.

@@ -2,14 +2,19 @@ import { PrismaClient } from '../../../generated/prisma/index.js';
 import { SECOND } from '../../utils/time.js';
 import { migrate } from './migrate.js';
 
+/** The database as it is, not migrated. */
+export const openDriver = async (settings, log) =>
+  settings.DATABASE_URL
+    ? (await import('./postgres.js')).openPostgres(settings, log)
+    : (await import('./embedded.js')).openEmbedded(settings);
+
 /**
  * Opens and migrates PostgreSQL, or else the embedded database. `db` is Prisma. `sql(text, values)`
  * returns rows with less overhead, for the busiest paths; inside a transaction use `sqlIn(tx)`.
+ * `withConnection(work)` gives `work` an `execute(script, values?)` that stays on one connection.
  */
 export async function openDatabase(settings, log) {
-  const driver = settings.DATABASE_URL
-    ? await (await import('./postgres.js')).openPostgres(settings, log)
-    : await (await import('./embedded.js')).openEmbedded(settings);
+  const driver = await openDriver(settings, log);
   try {
     await driver.withConnection(migrate);
   } catch (error) {
@@ -25,5 +30,5 @@ export async function openDatabase(settings, log) {
     await db.$disconnect();
     await driver.close();
   }
-  return { db, sql: driver.sql, lanes: driver.lanes, close };
+  return { db, sql: driver.sql, withConnection: driver.withConnection, lanes: driver.lanes, close };
 }

@@ -9,8 +9,9 @@ const FUNCTIONS = new URL('../../../prisma/functions/', import.meta.url);
 /**
  * Applies new migrations, then replaces the functions, which hold no data and so need no history.
  * `execute(script)` runs on one connection. All of it happens or none, one process at a time.
+ * A restore does its work in `prepare(postgrator)`, which runs first in the same transaction.
  */
-export async function migrate(execute) {
+export async function migrate(execute, prepare) {
   await execute("BEGIN; SELECT pg_advisory_xact_lock(hashtext('migrate'))");
   try {
     const postgrator = new Postgrator({
@@ -19,6 +20,7 @@ export async function migrate(execute) {
       newline: 'LF',
       execQuery: execute,
     });
+    await prepare?.(postgrator);
     if ((await postgrator.getDatabaseVersion()) > (await postgrator.getMaxVersion())) {
       throw new OperatorError('This database belongs to a newer release. Please upgrade.');
     }

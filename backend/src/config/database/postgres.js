@@ -43,7 +43,7 @@ export async function openPostgres(settings, log) {
   async function withConnection(work) {
     const client = await pool.connect();
     try {
-      return await work((script) => client.query(script));
+      return await work((script, values) => client.query(script, values));
     } finally {
       client.release();
     }

@@ -2,10 +2,11 @@
 // authenticated with it, so one file cannot stand in for another.
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, rm, stat } from 'node:fs/promises';
+import { mkdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { finished, pipeline } from 'node:stream/promises';
+import { syncFolder } from '../../utils/syncFolder.js';
 
 const CIPHER = 'aes-256-gcm';
 const NONCE_BYTES = 12;
@@ -17,13 +18,6 @@ const pathOf = (ctx, storageKey) => path.join(documentsFolder(ctx.settings), sto
 const keyOf = (ctx) => ctx.secrets.key('documents');
 
 export const removeFile = (ctx, storageKey) => rm(pathOf(ctx, storageKey), { force: true });
-
-/** A new name survives a power cut only once its folder is synced, which Windows does not allow. */
-async function syncFolder(folder) {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
-}
 
 async function* encrypt(ctx, storageKey, chunks) {
   const nonce = randomBytes(NONCE_BYTES);

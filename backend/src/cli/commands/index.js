@@ -1,0 +1,27 @@
+import accounts from './accounts.js';
+import actions from './actions.js';
+import backup from './backup.js';
+import claims from './claims.js';
+import registry from './registry.js';
+import reports from './reports.js';
+
+export const GROUPS = {
+  reports: 'Review what drivers have reported',
+  claims: 'Settle who holds a plate',
+  accounts: 'Suspend and restore accounts',
+  actions: 'See what support has done',
+  registry: 'Load public vehicle records',
+};
+
+/**
+ * Every command of the support tool. It may run in the tool or in the server, so its input is JSON,
+ * its paths are absolute, and it prints only through `terminal`.
+ *
+ * name           One word, or a group and a word.
+ * declare        Adds arguments and options to the commander command; their values form `input`.
+ * run            Gets { ctx, input, operator, terminal, signal }. In the server, `signal` aborts
+ *                when the tool goes away or the server stops.
+ * needsData      True if a database that does not exist yet is an error.
+ * opensDatabase  True if `run` gets { settings, log } in place of a context, always in the tool.
+ */
+export const COMMANDS = [...reports, ...claims, ...accounts, ...actions, ...registry, ...backup];

@@ -1,0 +1,40 @@
+// Each reader takes a cell that is not blank, and returns its value or throws a RowProblem. The rules
+// are the app's own, so that whatever a lookup fills in can be saved.
+import { ERRORS } from '@driver-messaging/common/errors';
+import { country, plate } from '@driver-messaging/common/schemas/base';
+import { vehicleDetails } from '@driver-messaging/common/schemas/vehicles';
+import { withoutNumberFormat } from './dates.js';
+import { quoted, RowProblem } from './problems.js';
+
+const NO_VALUE = /^(|[-–—?]|#?n\/a|n\.v\.t\.|null|none|unknown|niet geregistreerd)$/i;
+
+/** A cell without stray spaces, invisible marks or a spreadsheet's ways of saying "this is text". */
+export const tidy = (cell) =>
+  cell
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^=?"(.*)"$|^'(.*)$/, '$1$2');
+
+export const meansNoValue = (cell) => NO_VALUE.test(cell);
+
+function check(schema, value, cell) {
+  const { data, error } = schema.safeParse(value);
+  if (!error) return data;
+  const { message } = ERRORS[error.issues[0].message];
+  throw new RowProblem(`${quoted(cell)} is refused. ${message}`);
+}
+
+export function readPlate(cell) {
+  // A spreadsheet makes 1.20E+35 of 12E34, and without its signs that would be another car's plate.
+  if (/^\d([.,]\d+)?E\+\d+$/i.test(cell)) {
+    throw new RowProblem(`${quoted(cell)} was turned into a number. Format the column as text`);
+  }
+  return check(plate, cell, cell);
+}
+
+export const readCountry = (cell) => check(country, cell, cell);
+export const readText = (cell) => check(vehicleDetails.shape.make, cell, cell);
+export const readYear = (cell) =>
+  check(vehicleDetails.shape.year, Number(withoutNumberFormat(cell)), cell);

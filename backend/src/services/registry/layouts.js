@@ -1,0 +1,80 @@
+import { foldToLatinCapitals } from '@driver-messaging/common/text';
+import { readCountry, readPlate, readText, readYear, tidy } from './cells.js';
+import { readDate, withoutNumberFormat } from './dates.js';
+import { readFuelBit } from './fuels.js';
+import { colourName, makeName, modelName } from './names.js';
+
+const column = (read, ...names) => ({ read, names });
+const testDue = (cell, { dates }) => readDate(cell, dates);
+
+// An old car's day and month of admission can be unknown, and then are zeros.
+function admissionYear(cell) {
+  const digits = withoutNumberFormat(cell);
+  return readYear(
+    /^\d{8}$/.test(digits) ? digits.slice(0, 4) : readDate(cell, 'day-first').slice(0, 4),
+  );
+}
+
+/**
+ * The kinds of file. Each column has its header's names, and `read(cell, options, record)`, where
+ * `record` holds the columns above it. In a layout that `gathers`, a plate may have several rows.
+ */
+export const LAYOUTS = [
+  {
+    kind: 'Dutch vehicles',
+    country: 'NL',
+    columns: {
+      plate: column(readPlate, 'kenteken'),
+      make: column((cell) => readText(makeName(cell)), 'merk'),
+      model: column(
+        (cell, _options, { make }) => readText(modelName(cell, make ?? '')),
+        'handelsbenaming',
+      ),
+      year: column(admissionYear, 'datum_eerste_toelating'),
+      colour: column((cell) => readText(colourName(cell)), 'eerste_kleur'),
+      testDue: column(testDue, 'vervaldatum_apk'),
+    },
+  },
+  {
+    kind: 'Dutch fuels',
+    country: 'NL',
+    gathers: true,
+    columns: {
+      plate: column(readPlate, 'kenteken'),
+      fuel: column(readFuelBit, 'brandstof_omschrijving'),
+    },
+  },
+  {
+    kind: 'plain CSV',
+    columns: {
+      plate: column(readPlate, 'plate', 'number plate', 'licence plate', 'license plate'),
+      country: column(readCountry, 'country'),
+      make: column(readText, 'make'),
+      model: column(readText, 'model'),
+      year: column(readYear, 'year'),
+      colour: column(readText, 'colour', 'color'),
+      fuel: column(readFuelBit, 'fuel', 'fuel type'),
+      testDue: column(testDue, 'testDue', 'test due date'),
+    },
+  },
+];
+
+/** The portal writes "Vervaldatum APK" where the API writes vervaldatum_apk. */
+const keyOf = (name) => foldToLatinCapitals(name).replace(/[^A-Z0-9]/g, '');
+
+function match(layout, keys) {
+  const columns = Object.entries(layout.columns).flatMap(([field, { read, names }]) => {
+    const wanted = names.map(keyOf);
+    return keys.flatMap((key, at) => (wanted.includes(key) ? { field, read, at } : []));
+  });
+  const fields = new Set(columns.map(({ field }) => field));
+  const details = [...fields].filter((field) => field !== 'plate' && field !== 'country');
+  return { layout, columns, details, rating: fields.has('plate') ? details.length : 0 };
+}
+
+/** Reads a line as a header. Its `rating` is the number of details that it has beside the plate. */
+export function recogniseHeader(cells) {
+  const keys = cells.map(keyOf);
+  const matches = LAYOUTS.map((layout) => match(layout, keys));
+  return { ...matches.sort((a, b) => b.rating - a.rating)[0], names: cells.map(tidy) };
+}

@@ -1,0 +1,92 @@
+import { open } from 'node:fs/promises';
+import { meansNoValue, tidy } from './cells.js';
+import { openTable } from './csv.js';
+import { recogniseHeader } from './layouts.js';
+import { FileProblem, quoted, RowProblem } from './problems.js';
+
+const CAUSES = {
+  ENOENT: 'there is no such file',
+  EACCES: 'this user may not read it',
+  EISDIR: 'it is a folder',
+};
+
+const isEmpty = (cell) => cell.trim() === '';
+
+function checkHeader({ layout, columns, names }, { country }) {
+  const twice = columns.find(({ field }, index) => columns[index + 1]?.field === field);
+  if (twice) throw new FileProblem(`it has two columns for ${quoted(names[twice.at])}`);
+  if (!layout.country && !country && !columns.some(({ field }) => field === 'country')) {
+    throw new FileProblem('it names no country. Add --country XX, or a "country" column');
+  }
+}
+
+function readRecord({ layout, columns, names }, { line, cells }, options) {
+  const lacksOurs = columns.some(({ at }) => at >= cells.length);
+  if (lacksOurs || !cells.slice(names.length).every(isEmpty)) {
+    throw new RowProblem(`the header has ${names.length} cells and this row has ${cells.length}`);
+  }
+  const record = { line, country: layout.country ?? options.country };
+  for (const { field, read, at } of columns) {
+    const cell = tidy(cells[at]);
+    try {
+      if (field === 'plate' && cell === names[at]) throw new RowProblem('repeats the header');
+      if (!meansNoValue(cell)) record[field] = read(cell, options, record);
+    } catch (error) {
+      error.message = `${names[at]} ${error.message}`;
+      throw error;
+    }
+  }
+  if (!record.plate) throw new RowProblem('it has no plate');
+  if (!record.country) throw new RowProblem('it has no country');
+  return record;
+}
+
+async function* readBatches({ header, batches }, options) {
+  for await (const rows of batches()) {
+    const [records, skips] = [[], []];
+    for (const row of rows.filter(({ cells }) => !cells.every(isEmpty))) {
+      try {
+        records.push(readRecord(header, row, options));
+      } catch (error) {
+        if (error instanceof RowProblem) skips.push({ line: row.line, reason: error.message });
+        else throw Object.assign(error, { message: `line ${row.line}: ${error.message}` });
+      }
+    }
+    yield { records, skips };
+  }
+}
+
+/**
+ * Calls `use({ header, batches, shareRead })` on one file. Each batch is `{ records, skips }`. A
+ * file that cannot be read throws a FileProblem that names it and the cause.
+ */
+export async function withRecordsOf(file, options, use) {
+  let bytes;
+  try {
+    const handle = await open(file);
+    const { size } = await handle.stat();
+    bytes = handle.createReadStream();
+    const table = await openTable(bytes, { ...options, recognise: recogniseHeader });
+    if (!table) {
+      throw new FileProblem(
+        bytes.bytesRead === 0
+          ? 'it is empty'
+          : 'it has no header. That is a line with "plate" and one or more of make, model, year, ' +
+              'colour, fuel and testDue, or the Dutch "kenteken" with "merk" or ' +
+              '"brandstof_omschrijving"',
+      );
+    }
+    checkHeader(table.header, options);
+    return await use({
+      header: table.header,
+      batches: readBatches(table, options),
+      shareRead: () => Math.min(1, bytes.bytesRead / size),
+    });
+  } catch (error) {
+    const cause = error instanceof FileProblem ? error.message : CAUSES[error.code];
+    if (!cause) throw error;
+    throw new FileProblem(`Cannot import ${file}: ${cause}. Nothing was changed.`);
+  } finally {
+    bytes?.destroy();
+  }
+}
