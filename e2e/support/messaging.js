@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { STAND_IN_CODE } from './server.js';
+import { STAND_IN_CODE } from './drivers.js';
 import { eventually, field, tap } from './screen.js';
 
 let plates = 0;

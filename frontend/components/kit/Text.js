@@ -14,6 +14,6 @@ export function Text({ variant = 'body', color, center, heading, style, ...props
 
 const styles = StyleSheet.create({
   ...typography,
-  base: { color: colors.ink, flexShrink: 1 },
+  base: { color: colors.ink, flexShrink: 1, minWidth: 0 },
   center: { textAlign: 'center' },
 });
