@@ -19,14 +19,16 @@ BEGIN
 
   WITH marks AS MATERIALIZED (
     SELECT r.ordinality, r."conversationId", p.starter, p."senderId", p."upTo",
-      r.read AND p."upTo" > coalesce(p."seenUpTo", '-infinity') AS seen,
+      -- A withheld message is nothing to see: an event about it would betray it to the blocker.
+      r.read AND p."upTo" > coalesce(p."seenUpTo", '-infinity')
+        AND p."receivedUpTo" > coalesce(p."seenUpTo", '-infinity') AS seen,
       NOT p.held AND r.read AND p."upTo" > coalesce(p."readUpTo", '-infinity') AS read,
       NOT p.held AND p."upTo" > coalesce(p."deliveredUpTo", '-infinity') AS delivered
     FROM ROWS FROM (jsonb_to_recordset(receipts) AS (
       "userId" uuid, "conversationId" uuid, "upTo" timestamptz, read boolean
     )) WITH ORDINALITY r
     LEFT JOIN LATERAL (
-      SELECT me.starter, me."seenUpTo", me."readUpTo", me."deliveredUpTo",
+      SELECT me.starter, me."receivedUpTo", me."seenUpTo", me."readUpTo", me."deliveredUpTo",
         other."userId" AS "senderId",
         CASE WHEN r."upTo" < me."receivedUpTo" THEN (
           SELECT "createdAt" FROM "Message"
@@ -51,7 +53,7 @@ BEGIN
       mailed = p.mailed AND NOT m.seen,
       "mailDueAt" = CASE
         WHEN NOT m.seen THEN p."mailDueAt"
-        WHEN m."upTo" < p."receivedUpTo" THEN mail_due
+        WHEN m."upTo" < p."receivedUpTo" AND (p.mailed OR p."mailDueAt" IS NOT NULL) THEN mail_due
       END
     FROM marks m
     WHERE (m.seen OR m.read OR m.delivered)
