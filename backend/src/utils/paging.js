@@ -1,8 +1,10 @@
 import { Refusal } from '@driver-messaging/common/errors';
-import { id, instant } from '@driver-messaging/common/schemas/base';
+import { id } from '@driver-messaging/common/schemas/base';
 import { z } from 'zod';
 
-const KEY_SCHEMAS = { id, createdAt: instant, listedAt: instant, date: z.iso.date() };
+// Only as toPage writes it: the database refuses some other valid forms, such as a far offset.
+const time = z.iso.datetime({ precision: 3 }).regex(/^2/);
+const KEY_SCHEMAS = { id, createdAt: time, listedAt: time, date: z.iso.date() };
 
 /** The values of `keys` in the last row of the previous page, or undefined for the first page. */
 export function readCursor(cursor, keys) {
