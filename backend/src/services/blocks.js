@@ -6,10 +6,13 @@ import { blockView, changedEvent } from './views.js';
 
 /** Blocks the whole account behind `side`. Returns null if there is none, yet or any more. */
 export async function blockOtherSide(ctx, side) {
+  if (!side.otherUserId) return null;
   const key = { conversationId: side.id, blockerId: side.userId };
   const block = await ctx.db.$transaction(async (tx) => {
     // Their lock waits out any send in flight, so nothing of theirs arrives after this commits.
-    if (!side.otherUserId || !(await lockAccount(tx, side.otherUserId))) return null;
+    for (const userId of [side.userId, side.otherUserId].sort()) {
+      if (!(await lockAccount(tx, userId))) return null;
+    }
     return tx.block.upsert({
       where: { conversationId_blockerId: key },
       create: { ...key, blockedUserId: side.otherUserId, createdAt: new Date() },
@@ -30,7 +33,10 @@ export async function addBlock(ctx, caller, { conversationId }) {
 export async function viewBlocks(ctx, { userId }, blocks) {
   const ids = blocks.map((block) => block.conversationId);
   const sides = new Map((await findSides(ctx.sql, userId, ids)).map((side) => [side.id, side]));
-  return blocks.map((block) => blockView(block, sides.get(block.conversationId)));
+  // The caller's own account can be purged between the two reads.
+  return blocks
+    .filter((block) => sides.has(block.conversationId))
+    .map((block) => blockView(block, sides.get(block.conversationId)));
 }
 
 export async function listBlocks(ctx, caller, query) {

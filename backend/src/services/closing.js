@@ -16,7 +16,7 @@ export async function closeConversations(tx, where, leftReason) {
   const live = { closedAt: null, OR: [{ expiresAt: null }, { expiresAt: { gt: now } }] };
   await tx.party.updateMany(
     leftReason === 'deleted'
-      ? { where, data: { leftReason, plate: null, mailDueAt: null } }
+      ? { where, data: { leftReason, plate: null, mailDueAt: null, mailed: false } }
       : { where: { ...where, conversation: live }, data: { leftReason } },
   );
   await tx.$executeRaw`

@@ -55,16 +55,20 @@ async function purgeAccount(tx, userId) {
   return partners.filter((party) => party.listedAt);
 }
 
+// What support noted about a report can quote it, so that goes too.
+const ERASE_REPORTS = `
+  WITH erased AS (
+    DELETE FROM "Report"
+    WHERE "eraseAt" IS NOT NULL AND ("closedAt" IS NOT NULL OR "eraseAt" <= $1) RETURNING id
+  )
+  UPDATE "SupportAction" SET "subjectId" = NULL, note = NULL
+  WHERE "subjectId" IN (SELECT id FROM erased)`;
+
 export async function purgeDeletedAccounts(ctx) {
   const leaving = await ctx.db.user.findMany({ where: { deletionRequestedAt: { not: null } } });
   for (const { id } of leaving) {
     announceClosed(ctx, await ctx.db.$transaction((tx) => purgeAccount(tx, id)));
   }
   await sweepFiles(ctx);
-  await ctx.db.report.deleteMany({
-    where: {
-      eraseAt: { not: null },
-      OR: [{ closedAt: { not: null } }, { eraseAt: { lte: new Date() } }],
-    },
-  });
+  await ctx.sql(ERASE_REPORTS, [new Date()]);
 }
