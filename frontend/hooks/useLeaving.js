@@ -14,7 +14,6 @@ export function useLeaving() {
   const outbox = useOutbox();
   const exporting = useMutation({
     mutationFn: async () => offerExport(await fetchExport()),
-    networkMode: 'always',
     onError: toast.showError,
   });
 

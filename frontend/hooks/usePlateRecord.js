@@ -16,7 +16,7 @@ export function usePlateRecord(plate, country) {
     queryKey: ['plateRecord', country, plate],
     queryFn: () => lookUpPlate({ plate, country }),
     enabled: Boolean(plate) && settled === plate,
-    gcTime: 60_000,
+    gcTime: 0,
     meta: { persist: false },
   }).data;
 }

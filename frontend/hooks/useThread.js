@@ -10,10 +10,7 @@ export function useThread({ id, lastMessage }, waiting) {
   const queryClient = useQueryClient();
   const outbox = useOutbox();
   const query = useQuery({ ...threadQuery(queryClient, id), enabled: Boolean(id) });
-  const older = useMutation({
-    mutationFn: () => loadOlderMessages(queryClient, id),
-    networkMode: 'always',
-  });
+  const older = useMutation({ mutationFn: () => loadOlderMessages(queryClient, id) });
 
   // Without a connection, the inbox may know a message that the thread does not.
   const thread = useMemo(() => {

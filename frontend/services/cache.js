@@ -6,6 +6,7 @@ const FRESH_MS = 10_000;
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
+      mutations: { networkMode: 'always', gcTime: 0 },
       queries: {
         // A phone can be "online" with the server out of reach, so every read is simply tried.
         networkMode: 'always',

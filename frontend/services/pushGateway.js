@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from './i18n';
 import { pushFeed } from './pushFeed';
 
@@ -19,10 +20,12 @@ export const pushGateway = {
 
   /** A later notification with the same `id` replaces the earlier one. */
   async show({ id, title, body, url }) {
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: i18n.t('tabs.messages'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    if (Platform.OS === 'android') {
+      await Notifications.setNotificationChannelAsync(CHANNEL, {
+        name: i18n.t('tabs.messages'),
+        importance: Notifications.AndroidImportance.HIGH,
+      });
+    }
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { url } },

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SignInScreen } from '../../components/account/SignInScreen';
-import { FormField, IconButton, SubmitButton, TextButton } from '../../components/kit';
+import { FormField, IconButton, SubmitButton, Text, TextButton } from '../../components/kit';
 import { useToast } from '../../context/ToastContext';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -24,8 +24,12 @@ function ResendButton({ email }) {
     requestCode(email).then(() => toast.show({ title: t('code.resent') }), toast.showError);
   }
 
-  const label = seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend');
-  return <TextButton label={label} disabled={seconds > 0} onPress={resend} />;
+  if (seconds === 0) return <TextButton label={t('code.resend')} onPress={resend} />;
+  return (
+    <Text variant="hint" center style={styles.wait}>
+      {t('code.resendIn', { seconds })}
+    </Text>
+  );
 }
 
 export default function CodeEntry() {
@@ -59,5 +63,6 @@ export default function CodeEntry() {
 }
 
 const styles = StyleSheet.create({
+  wait: { paddingVertical: 12 },
   code: { fontSize: 26, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
 });

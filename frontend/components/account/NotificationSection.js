@@ -12,8 +12,15 @@ const SWITCHES = [
   { name: 'notifyReminders', icon: 'calendar-clock-outline', needsPermission: true },
   { name: 'emailWhenUnread', icon: 'email-outline' },
 ];
-const TRACK = { true: colors.ink, false: colors.strongBorder };
-const BROWSER_THUMB = Platform.select({ web: { activeThumbColor: colors.surface } });
+// iOS draws the thumb inside the track. Elsewhere it stands out over the white card.
+const colorsOf = (on) =>
+  Platform.OS === 'ios'
+    ? { trackColor: { true: colors.ink } }
+    : {
+        trackColor: { true: colors.strongBorder, false: colors.border },
+        thumbColor: on ? colors.ink : colors.surface,
+        activeThumbColor: colors.ink,
+      };
 
 /** Moves at once, and moves back if the server cannot be told. */
 function SwitchRow({ name, icon, needsPermission, saved }) {
@@ -42,10 +49,8 @@ function SwitchRow({ name, icon, needsPermission, saved }) {
           aria-label={label}
           value={wanted ?? saved}
           onValueChange={change}
-          trackColor={TRACK}
-          thumbColor={colors.surface}
           style={styles.switch}
-          {...BROWSER_THUMB}
+          {...colorsOf(wanted ?? saved)}
         />
       }
     />

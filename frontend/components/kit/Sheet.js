@@ -1,5 +1,6 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useConfirmDiscard } from '../../hooks/useLeaveGuard';
 import { Backdrop } from './Backdrop';
@@ -7,19 +8,31 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { colors, radius, size, space } from './tokens';
 
+const RISE_PX = 48;
+const RISE = { toValue: 0, duration: 160, useNativeDriver: Platform.OS !== 'web' };
+
 /** Open while it is rendered. With `dirty` it asks before closing over what was typed. */
 export function Sheet({ title, dirty, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const [translateY] = useState(() => new Animated.Value(RISE_PX));
+  useEffect(() => Animated.timing(translateY, RISE).start(), [translateY]);
   const close = async () => {
     if (!dirty || (await confirmDiscard())) onClose();
   };
 
   return (
     <Backdrop label={title} onClose={close} style={styles.backdrop}>
-      <View
-        style={[styles.sheet, { marginTop: insets.top + space.wide, paddingBottom: insets.bottom }]}
+      <Animated.View
+        style={[
+          styles.sheet,
+          {
+            marginTop: insets.top + space.wide,
+            paddingBottom: insets.bottom,
+            transform: [{ translateY }],
+          },
+        ]}
       >
         <View style={styles.heading}>
           <Text variant="subheader" heading={2} style={styles.title}>
@@ -31,7 +44,7 @@ export function Sheet({ title, dirty, onClose, footer, children }) {
           {children}
         </ScrollView>
         {footer && <View style={styles.body}>{footer}</View>}
-      </View>
+      </Animated.View>
     </Backdrop>
   );
 }

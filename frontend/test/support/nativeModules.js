@@ -1,0 +1,71 @@
+// Stand-ins for native code. Everything written in JavaScript, and the server, is the real thing.
+import 'react-native-gesture-handler/jestSetup';
+
+const mockSystem = () => require('./system').system;
+const mockNotifications = (name) => require('./system').notificationModules[name];
+
+jest.mock('expo-notifications/build/NotificationScheduler', () => mockNotifications('scheduler'));
+jest.mock('expo-notifications/build/NotificationPresenterModule', () =>
+  mockNotifications('presenter'),
+);
+jest.mock('expo-notifications/build/NotificationPermissionsModule', () =>
+  mockNotifications('permissions'),
+);
+jest.mock('expo-notifications/build/NotificationChannelManager', () =>
+  mockNotifications('channels'),
+);
+jest.mock('expo-notifications/build/NotificationsEmitterModule', () =>
+  mockNotifications('emitter'),
+);
+// metro.config.js leaves this out of the app too.
+jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
+
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockSystem().keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockSystem().keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockSystem().keychain.delete(key),
+}));
+jest.mock('expo-task-manager', () => ({
+  defineTask: (name, task) => mockSystem().tasks.set(name, task),
+}));
+jest.mock('expo-background-task', () => ({
+  ...jest.requireActual('expo-background-task/build/BackgroundTask.types'),
+  getStatusAsync: async () => require('expo-background-task').BackgroundTaskStatus.Available,
+  registerTaskAsync: async (name, options) => void (mockSystem().registeredTasks[name] = options),
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en', languageTag: 'en-GB', regionCode: 'GB' }];
+  return { getLocales: () => locales, useLocales: () => locales };
+});
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `drivermessaging://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 400, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(900),
+    measureFirstChildLayout: box(900),
+    measureItemLayout: box(100),
+  };
+});
