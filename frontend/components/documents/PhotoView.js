@@ -32,7 +32,7 @@ export function PhotoView({ document, onError }) {
         >
           {size && (
             <PrivateImage
-              alt={document.title}
+              accessibilityLabel={document.title}
               source={{ uri: address.data }}
               contentFit="contain"
               style={{ width: size.width, height: size.height }}

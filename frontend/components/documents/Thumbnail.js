@@ -10,7 +10,14 @@ export function Thumbnail({ isPdf, source, style }) {
   return (
     <View aria-hidden style={[styles.box, style]}>
       <Icon name={isPdf ? 'file-pdf-box' : 'image-outline'} size={36} color={colors.secondary} />
-      {source && <PrivateImage alt="" source={source} style={StyleSheet.absoluteFill} />}
+      {source && (
+        <PrivateImage
+          accessibilityLabel=""
+          contentPosition="top"
+          source={source}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -28,8 +28,8 @@ export function AddVehicleScreen() {
   const country = useWatch({ control: form.control, name: 'country' });
   const { stage, lookUp, restart, skip } = usePlateLookup(form);
   const [taken, setTaken] = useState(null);
-  const detailed = stage !== 'plate' && stage !== 'looking';
-  const allowLeaving = useLeaveGuard(detailed && !taken);
+  const detailed = !taken && stage !== 'plate' && stage !== 'looking';
+  const allowLeaving = useLeaveGuard(detailed);
 
   function changePlate() {
     setTaken(null);
@@ -49,42 +49,40 @@ export function AddVehicleScreen() {
     }
   }
 
-  function footer() {
-    if (taken) return <PlateTaken plate={taken.plate} country={taken.country} />;
-    return detailed ? (
-      <SubmitButton form={form} label={t('vehicle.save')} onPress={form.submit(save)} />
-    ) : (
-      <Button
-        icon="magnify"
-        label={t('vehicle.lookUp')}
-        busy={stage === 'looking'}
-        onPress={lookUp}
-      />
-    );
-  }
+  const action = detailed ? (
+    <SubmitButton form={form} label={t('vehicle.save')} onPress={form.submit(save)} />
+  ) : (
+    <Button
+      icon="magnify"
+      label={t('vehicle.lookUp')}
+      busy={stage === 'looking'}
+      onPress={lookUp}
+    />
+  );
 
   return (
-    <Screen white title={t('vehicle.add')} footer={footer()}>
+    <Screen white title={t('vehicle.add')} footer={taken ? null : action}>
       <FormField
         form={form}
         name="plate"
         as={PlateField}
         autoFocus
-        hint={t(detailed ? 'vehicle.claimHint' : 'vehicle.plateHint')}
+        hint={!taken && t(detailed ? 'vehicle.claimHint' : 'vehicle.plateHint')}
         country={country}
         returnKeyType="search"
-        onSubmitEditing={detailed ? undefined : lookUp}
+        onSubmitEditing={stage === 'plate' ? lookUp : undefined}
         onChange={changePlate}
         onCountryChange={(chosen) => {
           form.setValue('country', chosen);
           changePlate();
         }}
       />
+      {taken && <PlateTaken plate={taken.plate} country={taken.country} />}
       {stage === 'looking' && <TextButton label={t('vehicle.byHand')} onPress={skip} />}
-      {stage === 'found' && (
+      {detailed && stage === 'found' && (
         <Notice role="status" tone="success" icon="check" message={t('vehicle.found')} />
       )}
-      {stage === 'missed' && <Notice role="status" message={t('vehicle.missed')} />}
+      {detailed && stage === 'missed' && <Notice role="status" message={t('vehicle.missed')} />}
       {detailed && (
         <>
           <DetailFields form={form} />

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, EmptyState, List, QueryState, space } from '../kit';
-import { layout } from './layout';
 
 /** A tab's list, its empty, loading and error states, and the button that adds to it. */
 export function TabList({ resource, icon, query, header, onAdd, ...list }) {
@@ -13,11 +12,7 @@ export function TabList({ resource, icon, query, header, onAdd, ...list }) {
   );
   return (
     <>
-      <List
-        ListHeaderComponent={header ? <View style={layout.listHeader}>{header}</View> : null}
-        ListEmptyComponent={empty}
-        {...list}
-      />
+      <List ListHeaderComponent={header || null} ListEmptyComponent={empty} {...list} />
       <Button icon="plus" label={t(`${resource}.add`)} style={styles.add} onPress={onAdd} />
     </>
   );

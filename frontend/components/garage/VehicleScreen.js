@@ -3,26 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { vehicleName } from '../../utils/garageFormat';
 import { DocumentsTab } from '../documents/DocumentsTab';
 import { ExpensesTab } from '../expenses/ExpensesTab';
-import { Chips, PlateChip, Screen } from '../kit';
+import { PlateChip, Screen } from '../kit';
 import { MileageTab } from '../mileage/MileageTab';
 import { RemindersTab } from '../reminders/RemindersTab';
-import { optionsOf } from './options';
 import { OverviewTab } from './OverviewTab';
+import { VehicleTabs } from './VehicleTabs';
 
 const TABS = {
-  overview: OverviewTab,
-  reminders: RemindersTab,
-  mileage: MileageTab,
-  expenses: ExpensesTab,
-  documents: DocumentsTab,
+  overview: { icon: 'car-outline', Tab: OverviewTab },
+  reminders: { icon: 'bell-outline', Tab: RemindersTab },
+  mileage: { icon: 'speedometer', Tab: MileageTab },
+  expenses: { icon: 'receipt-text-outline', Tab: ExpensesTab },
+  documents: { icon: 'file-lock-outline', Tab: DocumentsTab },
 };
-const TAB_NAMES = Object.keys(TABS);
 
 export function VehicleScreen({ vehicle }) {
   const { t } = useTranslation('garage');
   const params = useLocalSearchParams();
-  const tab = TAB_NAMES.includes(params.tab) ? params.tab : 'overview';
-  const Tab = TABS[tab];
+  const tab = Object.keys(TABS).includes(params.tab) ? params.tab : 'overview';
+  const { Tab } = TABS[tab];
 
   return (
     <Screen
@@ -30,10 +29,8 @@ export function VehicleScreen({ vehicle }) {
       title={vehicleName(vehicle) || t('vehicle.unnamed')}
       actions={<PlateChip plate={vehicle.plate} />}
     >
-      <Chips
-        tabs
-        label={vehicle.plate}
-        options={optionsOf(TAB_NAMES, 'tabs', t)}
+      <VehicleTabs
+        tabs={TABS}
         value={tab}
         onChange={(chosen) => router.setParams({ tab: chosen })}
       />

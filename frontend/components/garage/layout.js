@@ -9,5 +9,5 @@ export const layout = StyleSheet.create({
   spread: { justifyContent: 'space-between' },
   columns: { flexDirection: 'row', gap: space.row },
   stack: { gap: space.row },
-  listHeader: { gap: space.row, marginBottom: space.row },
+  aboveList: { marginBottom: space.row },
 });

@@ -18,7 +18,7 @@ export function useTestReminderOffer() {
     const wanted = await confirm({
       icon: 'bell-outline',
       title: t('vehicle.offerTitle'),
-      message: t('vehicle.offer', { date: formatDate(dueDate), days: LEAD_DAYS }),
+      message: t('vehicle.offer', { date: formatDate(dueDate) }),
       confirmLabel: t('vehicle.offerYes'),
       cancelLabel: t('vehicle.offerNo'),
     });

@@ -23,9 +23,11 @@ export function MileageTab({ vehicle }) {
   const average = averageKmPerMonth(records);
   const summary =
     average === null ? (
-      <Text variant="hint">{t('mileage.noAverage')}</Text>
+      <Text variant="hint" style={layout.aboveList}>
+        {t('mileage.noAverage')}
+      </Text>
     ) : (
-      <View style={layout.columns}>
+      <View style={[layout.columns, layout.aboveList]}>
         <Figure label={t('mileage.average')} values={[formatKm(average)]} />
       </View>
     );

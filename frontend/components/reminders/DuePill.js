@@ -3,19 +3,23 @@ import { reminderState } from '@driver-messaging/common/reminders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../hooks/useToday';
+import { formatDate } from '../../utils/garageFormat';
 import { daysLeftText } from '../../utils/reminderText';
 import { Pill } from '../kit';
 
 export const STATE_TONES = { upcoming: 'info', due: 'warning', overdue: 'danger', done: 'success' };
 
-/** The days left, in the colour of the reminder's state. */
+const COUNTDOWN_DAYS = 90;
+
+/** The days left, or the date while it is far off, in the colour of the reminder's state. */
 export function DuePill({ reminder }) {
   const { t } = useTranslation('garage');
   const today = useToday();
+  const daysLeft = daysBetween(today, reminder.dueDate);
   return (
     <Pill
       tone={STATE_TONES[reminderState(reminder, today)]}
-      label={daysLeftText(daysBetween(today, reminder.dueDate), t)}
+      label={daysLeft > COUNTDOWN_DAYS ? formatDate(reminder.dueDate) : daysLeftText(daysLeft, t)}
       style={styles.pill}
     />
   );

@@ -5,6 +5,7 @@ import { useProfile } from '../../hooks/useProfile';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { canScheduleAlerts } from '../../services/garage/reminderAlerts';
+import { layout } from '../garage/layout';
 import { RecordList } from '../garage/RecordList';
 import { Notice, PermissionBanner } from '../kit';
 import { ReminderCard } from './ReminderCard';
@@ -14,9 +15,13 @@ import { RenewSheet } from './RenewSheet';
 function AlertsOff({ offer }) {
   const { t } = useTranslation('garage');
   return useProfile().data?.notifyReminders === false ? (
-    <Notice icon="bell-off-outline" message={t('reminders.switchedOff')} />
+    <Notice icon="bell-off-outline" message={t('reminders.switchedOff')} style={layout.aboveList} />
   ) : (
-    <PermissionBanner effect={t('reminders.withoutPermission')} offer={offer} />
+    <PermissionBanner
+      effect={t('reminders.withoutPermission')}
+      offer={offer}
+      style={layout.aboveList}
+    />
   );
 }
 

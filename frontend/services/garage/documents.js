@@ -18,8 +18,6 @@ export function uploadDocument(vehicleId, { file, ...fields }, { onProgress, sig
   Object.entries(fields).forEach(([name, value]) => body.append(name, value));
   body.append('file', asFormPart(file));
   return api.post(`/vehicles/${vehicleId}/documents`, body, {
-    // Otherwise axios labels the body as URL-encoded on a phone, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
     signal,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
