@@ -23,12 +23,13 @@ export async function closeConversations(tx, where, leftReason) {
     UPDATE "Conversation" SET "closedAt" = ${now}::timestamptz
     WHERE id = ANY (${ids}::uuid[]) AND "closedAt" IS NULL`;
   return tx.$queryRaw`
-    SELECT "conversationId", "userId" FROM "Party"
+    SELECT "conversationId", "userId", "listedAt" FROM "Party"
     WHERE "conversationId" = ANY (${ids}::uuid[]) AND "userId" IS NOT NULL AND "listedAt" IS NOT NULL`;
 }
 
+/** In the order of each one's own inbox: the rows' order would depend on what the other side did. */
 export function announceClosed(ctx, parties) {
-  for (const { userId, conversationId } of parties) {
+  for (const { userId, conversationId } of parties.toSorted((a, b) => a.listedAt - b.listedAt)) {
     ctx.live.publish(userId, 'changed', changedEvent(conversationId));
   }
 }
