@@ -6,10 +6,9 @@ import { moveClock } from './support/clock.js';
 import { alerted, randomPlate, signIn } from './support/drivers.js';
 import { ok, refused } from './support/http.js';
 import { useServer } from './support/server.js';
+import { bodies, statuses } from './support/threads.js';
 
 const server = useServer();
-const bodies = (thread) => thread.map((message) => message.body ?? message.quickCode);
-const statuses = (thread) => thread.map((message) => message.status);
 
 test('the holder hears an alert at once, from an unregistered driver with a nickname', async () => {
   const holder = await signIn(server);

@@ -1,0 +1,225 @@
+import assert from 'node:assert/strict';
+import { readdir, readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { z } from 'zod';
+import { createApp } from '../app.js';
+import { ROUTES } from '../src/routes/index.js';
+import * as replies from '../src/routes/replies.js';
+import { purgeDeletedAccounts } from '../src/services/leaving.js';
+import { sendUnreadMails } from '../src/services/unreadMail.js';
+import { CLIENT_EVENTS } from '../src/socket/events.js';
+import { toRefusal } from '../src/utils/failures.js';
+import { MINUTE } from '../src/utils/time.js';
+import { moveClock } from './support/clock.js';
+import { alerted, randomPlate } from './support/drivers.js';
+import { furnishPair } from './support/furnished.js';
+import { ok, refused } from './support/http.js';
+import { codeIn, useMailingServer, wholeMail } from './support/mail.js';
+import { allEvents, comparable, idsIn, recordReplies } from './support/recording.js';
+import { dumpTables } from './support/tables.js';
+import { callFor, LIVE_WALK, WALK } from './support/walk.js';
+
+const server = useMailingServer();
+
+/** All that the server may say over the live channel. A notification is made from `message`. */
+const SERVER_EVENTS = {
+  message: z.strictObject({ message: replies.message, other: replies.other.nullable() }),
+  receipt: z.strictObject({
+    conversationId: replies.id,
+    status: z.enum(['delivered', 'read']),
+    upTo: replies.time,
+  }),
+  changed: z.strictObject({ conversationId: replies.id }),
+  resync: z.strictObject({}),
+};
+
+const sorted = (names) => [...new Set(names)].sort();
+
+test('the walk knows every route and every live event', async () => {
+  const routeNames = (routes) => sorted(routes.map(({ route }) => route));
+  assert.deepEqual(routeNames(WALK), routeNames(ROUTES), 'add a sample to support/walk.js');
+  assert.deepEqual(sorted(LIVE_WALK.map(({ name }) => name)), sorted(CLIENT_EVENTS.keys()));
+
+  const source = new URL('../src/', import.meta.url);
+  const files = (await readdir(source, { recursive: true })).filter((name) =>
+    /(?<!\.test)\.js$/.test(name),
+  );
+  const texts = await Promise.all(files.map((name) => readFile(new URL(name, source), 'utf8')));
+  const sent = texts.join('').matchAll(/(?:live\.publish\(\s*[^,]+,|socket\.emit\()\s*'([^']+)'/g);
+  assert.deepEqual(sorted([...sent].map(([, name]) => name)), sorted(Object.keys(SERVER_EVENTS)));
+});
+
+test('Express serves those routes and the browser build, and nothing else', () => {
+  const { stack } = createApp(server.ctx).router;
+  const mounted = stack.flatMap(({ route }) =>
+    Object.keys(route?.methods ?? {}).map((method) => `${method.toUpperCase()} ${route.path}`),
+  );
+  assert.deepEqual(sorted(mounted), sorted(['GET /', ...ROUTES.map(({ route }) => route)]));
+  const branches = stack.filter(({ route, slash, handle }) => !route && (!slash || handle.stack));
+  assert.deepEqual(
+    branches.map((layer) => ['/app/', '/'].map((path) => Boolean(layer.match(path)))),
+    [[true, false]],
+  );
+});
+
+/** The ids and keys in an account's rows. A message's own id is the one that both sides share. */
+function privateIds(dump, { id: userId }) {
+  const owners = ['id', 'userId', 'ownerId', 'senderId', 'blockerId', 'reporterId'];
+  return Object.entries(dump).flatMap(([table, rows]) =>
+    rows
+      .filter((row) => owners.some((column) => row[column] === userId))
+      .flatMap((row) => [table !== 'Message' && row.id, row.clientId, row.storageKey])
+      .filter(Boolean),
+  );
+}
+
+function assertFreeOf(outputs, secrets, what) {
+  for (const output of outputs) {
+    const text = JSON.stringify(output);
+    const found = secrets.filter((secret) => text.toLowerCase().includes(secret.toLowerCase()));
+    assert.deepEqual(found, [], `${what} holds ${found}: ${text}`);
+  }
+}
+
+/** Makes both accounts do everything, and keeps in `own.seen` all that each is given. */
+async function walkEverything() {
+  const pair = await furnishPair(server, async (own) => {
+    Object.assign(own, { seen: [], lives: [await own.driver.connect()] });
+    recordReplies(own.driver, own.seen);
+  });
+  const each = async (step) => {
+    for (const own of pair) await step(own);
+  };
+
+  await each(async (own) => {
+    const plate = randomPlate();
+    await own.driver.start(plate, 'Said before a claim', { country: 'FR' });
+    await own.other.driver.addCar(plate, { ...own.other.details, country: 'FR' });
+  });
+  moveClock(MINUTE);
+  await sendUnreadMails(server.ctx);
+  await each(async (own) => own.lives.push(await own.driver.connect()));
+  for (const { name, sample } of LIVE_WALK) {
+    await each(async (own) => {
+      const result = await own.lives.at(-1).call(name, sample(own));
+      assert.equal(result.error, undefined);
+      own.seen.push(result);
+    });
+  }
+
+  const dumps = [];
+  for (const route of WALK) {
+    if (route.method === 'delete') dumps.push(await dumpTables(server.ctx));
+    await each(async (own) => {
+      const reply = await own.driver.call(...callFor(route, route.sample(own)));
+      const expected = route.route === 'GET /registry' ? 404 : 299;
+      assert.ok(reply.status <= expected, `${route.route} gave ${reply.status} ${reply.body.code}`);
+      own.seen.push(comparable(reply));
+      // The other driver looks at everything after each change, for as long as they can.
+      if (route.method === 'get') return;
+      for (const path of [
+        '/conversations',
+        '/blocks',
+        `/conversations/${own.started.id}/messages`,
+      ]) {
+        await own.other.driver.get(path);
+      }
+    });
+  }
+  await purgeDeletedAccounts(server.ctx);
+
+  await each(async (own) => {
+    own.events = (
+      await Promise.all(own.lives.map((live) => live.ended().then(() => allEvents(live))))
+    ).flat();
+    own.mails = server.mailbox.to(own.driver.email);
+    own.secrets = [
+      ...[own.marker, own.unseenCar.plate, `"${own.country}"`, own.fileToken],
+      ...[own.driver.token, own.driver.refreshToken],
+      ...new Set(dumps.flatMap((dump) => privateIds(dump, own.driver))),
+    ];
+  });
+  return pair;
+}
+
+test('on every route, event, mail and log line, a driver is only a plate and a nickname', async (t) => {
+  const pair = await walkEverything();
+
+  await t.test("no reply, export, event or mail holds the other's markers", () => {
+    for (const { seen, events, mails, other } of pair) {
+      assertFreeOf(seen, other.secrets, 'A reply');
+      assertFreeOf(events, other.secrets, 'An event');
+      assertFreeOf(mails.map(wholeMail), other.secrets, 'A mail');
+    }
+  });
+
+  await t.test('each side did see its own markers, and the plate and nickname of the other', () => {
+    for (const { seen, events, marker, driver, other } of pair) {
+      for (const text of [marker, driver.id]) assert.ok(JSON.stringify(seen).includes(text));
+      const shown = JSON.stringify({ plate: other.fromCar.plate, nickname: other.nickname });
+      for (const outputs of [seen, events]) assert.ok(JSON.stringify(outputs).includes(shown));
+    }
+  });
+
+  await t.test('every event is a known one with exactly its known keys', () => {
+    for (const { events } of pair) {
+      assert.deepEqual(sorted(events.map(({ name }) => name)), ['changed', 'message', 'receipt']);
+      for (const { name, payload } of events) SERVER_EVENTS[name].parse(payload);
+    }
+  });
+
+  await t.test('a mail names no plate, nickname or text', () => {
+    for (const { mails, car, other } of pair) {
+      assert.equal(mails.length, 2);
+      const words = [car.plate, other.fromCar.plate, 'Said '];
+      assertFreeOf(mails.map(wholeMail), words, 'A mail');
+      for (const { subject, text } of mails) assert.ok(!(subject + text).includes(other.nickname));
+    }
+  });
+
+  await t.test(
+    'the log holds no text, plate, email, token or code, even of a failure',
+    async () => {
+      const [{ driver, marker }] = pair;
+      server.mailbox.down = true;
+      await refused(driver.post('/auth/code', { email: driver.email }), 503, 'mail_unavailable');
+      server.mailbox.down = false;
+      const { sql, log } = server.ctx;
+      await sql('SELECT $1::text::int', [marker]).catch((error) => toRefusal(error, log));
+      assert.equal(server.logLines.filter((line) => line.includes('"err"')).length, 2);
+
+      for (const { secrets, car, mails, unsubscribeToken } of pair) {
+        const words = [...secrets, car.plate, unsubscribeToken, 'Said ', '@example.com'];
+        assertFreeOf(server.logLines, words, 'The log');
+        const code = new RegExp(`\\b${mails.map(codeIn).find(Boolean)}\\b`);
+        assert.doesNotMatch(server.logLines.join('').replace(/"pid":\d+/g, ''), code);
+      }
+    },
+  );
+});
+
+test('no id is shared between two conversations with the same person', async () => {
+  const { holder, sender, conversation } = await alerted(server);
+  const [van, senderCar] = [await holder.addCar(), await sender.addCar()];
+  const conversations = [
+    conversation,
+    await sender.start(van.plate, 'Hello', { vehicleId: senderCar.id }),
+    await holder.start(senderCar.plate),
+  ];
+  for (const driver of [holder, sender]) {
+    const ids = [];
+    for (const each of conversations) {
+      const report = await ok(
+        driver.post('/reports', { reason: 'other', conversationId: each.id }),
+      );
+      const block = await driver.block(each);
+      const exported = (await ok(driver.get('/export'))).conversations.find(
+        ({ id }) => id === each.id,
+      );
+      ids.push(
+        ...idsIn([await driver.view(each), await driver.thread(each), report, block, exported]),
+      );
+    }
+    assert.equal(new Set(ids).size, ids.length);
+  }
+});

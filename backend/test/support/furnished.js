@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { signToken } from '../../src/services/tokens.js';
+import { fileOf, upload } from './documents.js';
+import { signIn } from './drivers.js';
+import { ok } from './http.js';
+
+/** An account with one of every record. `marker` is in each text that is nobody else's to see. */
+async function furnishAccount(server, nickname, country) {
+  const marker = `private${nickname}`.toLowerCase();
+  const email = `${marker}.${randomUUID()}@example.com`;
+  const driver = await signIn(server, { email, nickname, country });
+  const details = { make: marker, model: marker, colour: marker, year: 1987, fuel: 'hydrogen' };
+  const car = await driver.addCar(undefined, { ...details, country: 'FR' });
+  const add = (path, body) => ok(driver.post(path, body));
+  const date = '2001-02-03';
+  const file = Buffer.concat([fileOf('pdf'), Buffer.from(marker)]);
+  const document = await ok(upload(driver, car, file, { title: marker }));
+  const { url } = await ok(driver.get(`/documents/${document.id}/link`));
+
+  const pest = await signIn(server);
+  await add('/devices', { pushToken: marker, platform: 'ios' });
+  return {
+    ...{ driver, marker, nickname, country, details, car, document },
+    fromCar: await driver.addCar(undefined, details),
+    unseenCar: await driver.addCar(undefined, details),
+    block: await driver.block(await pest.start(car.plate)),
+    reminder: await add('/reminders', {
+      ...{ vehicleId: car.id, type: 'custom', title: marker, dueDate: date, leadDays: 7 },
+    }),
+    reading: await add(`/vehicles/${car.id}/mileage`, { date, odometerKm: 50_000 }),
+    expense: await add(`/vehicles/${car.id}/expenses`, {
+      ...{ date, category: 'fuel', amountMinor: 4590, currency: 'EUR', note: marker },
+    }),
+    fileToken: url.split('/').at(-1),
+    unsubscribeToken: signToken(server.ctx, 'unsubscribe', { sub: driver.id }),
+  };
+}
+
+/** Two furnished accounts, each of which has `started` a conversation that the other `received`. */
+export async function furnishPair(server, prepare) {
+  const pair = [
+    await furnishAccount(server, 'Ann', 'LU'),
+    await furnishAccount(server, 'Bob', 'NZ'),
+  ];
+  for (const [index, own] of pair.entries()) {
+    own.other = pair[1 - index];
+    await prepare?.(own);
+  }
+  for (const own of pair) {
+    const from = { country: 'FR', vehicleId: own.fromCar.id };
+    own.started = await own.driver.start(own.other.car.plate, `Said by ${own.nickname}`, from);
+    own.other.received = own.started;
+  }
+  return pair;
+}
