@@ -29,6 +29,19 @@ export async function withoutForeignKeys(execute, work) {
   return result;
 }
 
+/** Runs `work` with no triggers: what they would derive is in the backup already. */
+export async function withoutTriggers(execute, work) {
+  const tables = Object.keys(await findTables(execute));
+  const switchAll = (verb) =>
+    execute(
+      tables.map((table) => `ALTER TABLE ${quoteName(table)} ${verb} TRIGGER USER`).join(';'),
+    );
+  await switchAll('DISABLE');
+  const result = await work();
+  await switchAll('ENABLE');
+  return result;
+}
+
 /** Moves each counter past the rows that were loaded with numbers of their own. */
 export async function advanceSequences(execute) {
   const { rows } = await execute(`

@@ -9,7 +9,13 @@ import { OperatorError } from '../../utils/OperatorError.js';
 import { syncFolder } from '../../utils/syncFolder.js';
 import { documentsFolder } from '../garage/encryptedFiles.js';
 import { readArchive } from './archive.js';
-import { advanceSequences, findTables, quoteName, withoutForeignKeys } from './catalogue.js';
+import {
+  advanceSequences,
+  findTables,
+  quoteName,
+  withoutForeignKeys,
+  withoutTriggers,
+} from './catalogue.js';
 import { DOCUMENT_ENTRY, FORMAT, MANIFEST, ROWS_ENTRY, TOTALS } from './format.js';
 
 const NEWER = 'it was made by a newer release, so please upgrade';
@@ -77,7 +83,7 @@ async function restoreInto(settings, execute, entries, manifest, needsSecret) {
     await rm(draft, { recursive: true, force: true });
     await mkdir(draft, { mode: 0o700 });
     totals = await withoutForeignKeys(execute, () =>
-      loadEntries(execute, entries, manifest, draft),
+      withoutTriggers(execute, () => loadEntries(execute, entries, manifest, draft)),
     );
     await advanceSequences(execute);
     await migrations.migrate();

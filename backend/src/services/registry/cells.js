@@ -3,10 +3,11 @@
 import { ERRORS } from '@driver-messaging/common/errors';
 import { country, plate } from '@driver-messaging/common/schemas/base';
 import { vehicleDetails } from '@driver-messaging/common/schemas/vehicles';
-import { withoutNumberFormat } from './dates.js';
+import { foldToLatinCapitals } from '@driver-messaging/common/text';
+import { withoutNumberFormat } from './numbers.js';
 import { quoted, RowProblem } from './problems.js';
 
-const NO_VALUE = /^(|[-–—?]|#?n\/a|n\.v\.t\.|null|none|unknown|niet geregistreerd)$/i;
+const NO_VALUE = /^(|[-–—?]|#?n\/a|n\.v\.t\.|nan|null|none|unknown|niet geregistreerd)$/i;
 
 /** A cell without stray spaces, invisible marks or a spreadsheet's ways of saying "this is text". */
 export const tidy = (cell) =>
@@ -17,6 +18,10 @@ export const tidy = (cell) =>
     .trim()
     .replace(/^=?"(.*)"$|^'(.*)$/, '$1$2');
 
+/** What a name is compared by: the portal writes "Vervaldatum APK", and the API vervaldatum_apk. */
+export const keyOf = (name) => foldToLatinCapitals(name).replace(/[^A-Z0-9]/g, '');
+
+export const isEmpty = (cell) => cell.trim() === '';
 export const meansNoValue = (cell) => NO_VALUE.test(cell);
 
 function check(schema, value, cell) {
@@ -36,5 +41,8 @@ export function readPlate(cell) {
 
 export const readCountry = (cell) => check(country, cell, cell);
 export const readText = (cell) => check(vehicleDetails.shape.make, cell, cell);
-export const readYear = (cell) =>
-  check(vehicleDetails.shape.year, Number(withoutNumberFormat(cell)), cell);
+
+export function readYear(cell) {
+  const digits = withoutNumberFormat(cell);
+  return check(vehicleDetails.shape.year, /^\d+$/.test(digits) ? Number(digits) : cell, cell);
+}

@@ -1,6 +1,7 @@
 import { EARLIEST_DATE, LATEST_DATE } from '@driver-messaging/common/dates';
 import { foldToLatinCapitals } from '@driver-messaging/common/text';
 import { z } from 'zod';
+import { withoutNumberFormat } from './numbers.js';
 import { FileProblem, quoted, RowProblem } from './problems.js';
 
 export const DATE_ORDERS = ['day-first', 'month-first'];
@@ -24,12 +25,6 @@ function monthNamed(word) {
   const numbers = MONTH_NAMES.filter(({ name }) => name.startsWith(word)).map((m) => m.number);
   return new Set(numbers).size === 1 ? numbers[0] : undefined;
 }
-
-/** Takes off what a spreadsheet adds to a whole number: thousands separators and ".0". */
-export const withoutNumberFormat = (cell) =>
-  /^(\d+|\d{1,3}([,.'’\s]\d{3})+)([.,]00?)?$/.test(cell)
-    ? cell.replace(/[.,]00?$/, '').replace(/\D/g, '')
-    : cell;
 
 function dayFirst(cell, first, separator, second, order) {
   if (order) return order === 'day-first';
@@ -66,5 +61,7 @@ export function readDate(cell, order) {
   const parts = cell.length <= LONGEST_DATE && dateParts(cell, order);
   const date = parts && parts.map((part) => String(part).padStart(2, '0')).join('-');
   if (realDate.safeParse(date).success && date >= EARLIEST_DATE && date <= LATEST_DATE) return date;
-  throw new RowProblem(`${quoted(cell)} is not a date such as 2027-03-14`);
+  // Spreadsheets count their days from 1900 or from 1904, and the file does not say which.
+  const advice = /^\d{5}$/.test(cell) ? '. Format the column as dates and save it again' : '';
+  throw new RowProblem(`${quoted(cell)} is not a date such as 2027-03-14${advice}`);
 }

@@ -1,7 +1,7 @@
 // The Dutch fuel table has one row for each fuel of a car, in any order. A set of fuels is kept as
 // bits, so that the database can gather a plate's rows wherever in the files they stand.
 import { FUELS } from '@driver-messaging/common/schemas/vehicles';
-import { foldToLatinCapitals } from '@driver-messaging/common/text';
+import { keyOf } from './cells.js';
 import { quoted, RowProblem } from './problems.js';
 
 const OTHER_NAMES = {
@@ -18,13 +18,11 @@ const OTHER_NAMES = {
 const bitOf = (fuel) => 1 << FUELS.indexOf(fuel);
 
 const BITS_BY_NAME = new Map(
-  FUELS.flatMap((fuel) =>
-    [fuel, ...OTHER_NAMES[fuel]].map((name) => [name.toUpperCase(), bitOf(fuel)]),
-  ),
+  FUELS.flatMap((fuel) => [fuel, ...OTHER_NAMES[fuel]].map((name) => [keyOf(name), bitOf(fuel)])),
 );
 
 export function readFuelBit(cell) {
-  const bit = BITS_BY_NAME.get(foldToLatinCapitals(cell));
+  const bit = BITS_BY_NAME.get(keyOf(cell));
   if (!bit) throw new RowProblem(`${quoted(cell)} is not one of ${FUELS.join(', ')}`);
   return bit;
 }

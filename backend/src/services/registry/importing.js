@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { giveWay } from '../../utils/turns.js';
 import { FileProblem } from './problems.js';
 import { withRecordsOf } from './reading.js';
@@ -20,7 +21,8 @@ async function* evenly(batches) {
 
 async function stageFile(file, { batches, shareRead }, stage, { signal, onSkip, onRead }) {
   const tally = { file, kind: stage.layout.kind, imported: 0, skipped: 0 };
-  for await (const { records, skips } of evenly(batches)) {
+  // As a stream, the next batch is read while the database takes this one.
+  for await (const { records, skips } of Readable.from(evenly(batches), { highWaterMark: 1 })) {
     const repeats = await stage.add(records);
     for (const { line, plate } of repeats) {
       skips.push({ line, reason: `${plate} is already on an earlier line` });

@@ -1,8 +1,8 @@
-import { foldToLatinCapitals } from '@driver-messaging/common/text';
-import { readCountry, readPlate, readText, readYear, tidy } from './cells.js';
-import { readDate, withoutNumberFormat } from './dates.js';
+import { keyOf, readCountry, readPlate, readText, readYear, tidy } from './cells.js';
+import { readDate } from './dates.js';
 import { readFuelBit } from './fuels.js';
-import { colourName, makeName, modelName } from './names.js';
+import { colourName, makeName, modelName, withoutMake } from './names.js';
+import { withoutNumberFormat } from './numbers.js';
 
 const column = (read, ...names) => ({ read, names });
 const testDue = (cell, { dates }) => readDate(cell, dates);
@@ -16,8 +16,8 @@ function admissionYear(cell) {
 }
 
 /**
- * The kinds of file. Each column has its header's names, and `read(cell, options, record)`, where
- * `record` holds the columns above it. In a layout that `gathers`, a plate may have several rows.
+ * The kinds of file. Each column has its header's names, and `read(cell, options)`. `finish` sees the
+ * whole record. In a layout that `gathers`, a plate may have several rows.
  */
 export const LAYOUTS = [
   {
@@ -26,14 +26,12 @@ export const LAYOUTS = [
     columns: {
       plate: column(readPlate, 'kenteken'),
       make: column((cell) => readText(makeName(cell)), 'merk'),
-      model: column(
-        (cell, _options, { make }) => readText(modelName(cell, make ?? '')),
-        'handelsbenaming',
-      ),
+      model: column((cell) => readText(modelName(cell)), 'handelsbenaming'),
       year: column(admissionYear, 'datum_eerste_toelating'),
       colour: column((cell) => readText(colourName(cell)), 'eerste_kleur'),
       testDue: column(testDue, 'vervaldatum_apk'),
     },
+    finish: (record) => Object.assign(record, { model: withoutMake(record) }),
   },
   {
     kind: 'Dutch fuels',
@@ -58,9 +56,6 @@ export const LAYOUTS = [
     },
   },
 ];
-
-/** The portal writes "Vervaldatum APK" where the API writes vervaldatum_apk. */
-const keyOf = (name) => foldToLatinCapitals(name).replace(/[^A-Z0-9]/g, '');
 
 function match(layout, keys) {
   const columns = Object.entries(layout.columns).flatMap(([field, { read, names }]) => {

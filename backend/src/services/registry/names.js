@@ -17,13 +17,13 @@ const inWords = (text, codeLength) =>
   });
 
 export const makeName = (make) => inWords(make.toUpperCase(), 2);
+export const modelName = (model) => inWords(model.toUpperCase(), 3);
 
 /** The model often repeats the make: TOYOTA PRIUS. */
-export function modelName(model, make) {
-  const [name, prefix] = [inWords(model.toUpperCase(), 3), `${make} `];
-  const repeatsMake = name.slice(0, prefix.length).toUpperCase() === prefix.toUpperCase();
-  return repeatsMake ? name.slice(prefix.length) : name;
-}
+export const withoutMake = ({ make, model }) =>
+  make && model?.toUpperCase().startsWith(`${make.toUpperCase()} `)
+    ? model.slice(make.length + 1)
+    : model;
 
 const COLOURS = new Map(
   Object.entries({

@@ -1,16 +1,15 @@
 import { open } from 'node:fs/promises';
-import { meansNoValue, tidy } from './cells.js';
+import { isEmpty } from './cells.js';
 import { openTable } from './csv.js';
 import { recogniseHeader } from './layouts.js';
 import { FileProblem, quoted, RowProblem } from './problems.js';
+import { createRowReader } from './rows.js';
 
 const CAUSES = {
   ENOENT: 'there is no such file',
   EACCES: 'this user may not read it',
   EISDIR: 'it is a folder',
 };
-
-const isEmpty = (cell) => cell.trim() === '';
 
 function checkHeader({ layout, columns, names }, { country }) {
   const twice = columns.find(({ field }, index) => columns[index + 1]?.field === field);
@@ -20,33 +19,13 @@ function checkHeader({ layout, columns, names }, { country }) {
   }
 }
 
-function readRecord({ layout, columns, names }, { line, cells }, options) {
-  const lacksOurs = columns.some(({ at }) => at >= cells.length);
-  if (lacksOurs || !cells.slice(names.length).every(isEmpty)) {
-    throw new RowProblem(`the header has ${names.length} cells and this row has ${cells.length}`);
-  }
-  const record = { line, country: layout.country ?? options.country };
-  for (const { field, read, at } of columns) {
-    const cell = tidy(cells[at]);
-    try {
-      if (field === 'plate' && cell === names[at]) throw new RowProblem('repeats the header');
-      if (!meansNoValue(cell)) record[field] = read(cell, options, record);
-    } catch (error) {
-      error.message = `${names[at]} ${error.message}`;
-      throw error;
-    }
-  }
-  if (!record.plate) throw new RowProblem('it has no plate');
-  if (!record.country) throw new RowProblem('it has no country');
-  return record;
-}
-
 async function* readBatches({ header, batches }, options) {
+  const readRecord = createRowReader(header, options);
   for await (const rows of batches()) {
     const [records, skips] = [[], []];
     for (const row of rows.filter(({ cells }) => !cells.every(isEmpty))) {
       try {
-        records.push(readRecord(header, row, options));
+        records.push(readRecord(row));
       } catch (error) {
         if (error instanceof RowProblem) skips.push({ line: row.line, reason: error.message });
         else throw Object.assign(error, { message: `line ${row.line}: ${error.message}` });

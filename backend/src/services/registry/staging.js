@@ -15,7 +15,7 @@ const keepFirst = (table) => `
 
 const gatherFuels = (table) => `
   INSERT INTO ${table} AS staged (country, plate, fuel)
-  SELECT country, plate, coalesce(bit_or(fuel), 0)
+  SELECT country, plate, bit_or(fuel)
   FROM json_populate_recordset(NULL::${table}, $1::text::json) GROUP BY country, plate
   ON CONFLICT (country, plate) DO UPDATE SET fuel = staged.fuel | excluded.fuel`;
 

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { setSuspended } from '../../src/services/support/accounts.js';
+import { DAY, fromNow } from '../../src/utils/time.js';
+import { fileOf, upload } from './documents.js';
+import { signIn } from './drivers.js';
+import { ok, request } from './http.js';
+
+/** Gives an empty server made-up accounts and a row in every table. Returns two of the drivers. */
+export async function addEveryRecord(server) {
+  const driver = (nickname) =>
+    signIn(server, { nickname, email: `${nickname.toLowerCase()}@example.com` });
+  const [holder, sender, pest] = [
+    await driver('Holder'),
+    await driver('Sender'),
+    await driver('Pest'),
+  ];
+  const car = await holder.addCar('MADEUP01', { make: 'Citroën', year: 2019, fuel: 'petrol' });
+  const senderCar = await sender.addCar('MADEUP02');
+  await ok(holder.post('/devices', { pushToken: randomUUID(), platform: 'web' }));
+
+  const alert = await sender.start(car.plate, undefined, { vehicleId: senderCar.id });
+  await holder.read(alert);
+  await ok(holder.send(alert, 'Merci 🙏 "l\'ami"\nback \\ soon'));
+  await sender.start('MADEUP03', 'Your window is open', { vehicleId: senderCar.id });
+  const { id: conversationId } = await pest.start(car.plate, 'Learn to park');
+  await ok(holder.post('/reports', { conversationId, reason: 'abuse', note: 'Rude', block: true }));
+  await ok(pest.send({ id: conversationId }, 'Withheld by the block'));
+  await setSuspended(server.ctx, { operator: 'support', note: 'Abuse' }, pest.id, true);
+
+  const reminder = { vehicleId: car.id, type: 'insurance', dueDate: '2027-03-14', leadDays: 7 };
+  const { id: reminderId } = await ok(holder.post('/reminders', reminder));
+  await ok(holder.post(`/reminders/${reminderId}/renew`, { dueDate: '2028-03-14' }));
+  await ok(holder.post(`/vehicles/${car.id}/mileage`, { date: '2027-01-01', odometerKm: 48_000 }));
+  const expense = { date: '2027-01-02', category: 'fuel', amountMinor: 4590, currency: 'EUR' };
+  await ok(holder.post(`/vehicles/${car.id}/expenses`, expense));
+  await ok(upload(holder, car, fileOf('pdf', 40)));
+
+  // These three have no lasting trace in the API.
+  const { db } = server.ctx;
+  await db.registryRecord.create({ data: { country: 'FR', plate: car.plate, make: 'Citroën' } });
+  await db.looseFile.create({ data: { storageKey: randomUUID(), removeAt: fromNow(DAY) } });
+  await db.signInCode.create({ data: { emailHash: 'a', codeHash: 'b', expiresAt: fromNow(DAY) } });
+
+  // Reading moves receipts on, so that from here on it changes nothing.
+  for (const { token } of [holder, sender]) await readEverything(server, token);
+  return { holder, sender, car };
+}
+
+/** All that the API shows one session, by path, with each document's content in base64. */
+export async function readEverything({ url }, token) {
+  const seen = {};
+  const read = async (path) => (seen[path] = await ok(request(url, 'GET', path, { token })));
+  for (const path of ['/account', '/blocks', '/reminders']) await read(path);
+  await read('/registry?plate=MADEUP01&country=FR');
+  for (const { id } of (await read('/conversations')).items) {
+    await read(`/conversations/${id}/messages`);
+  }
+  for (const { id } of (await read('/vehicles')).items) {
+    await read(`/vehicles/${id}/mileage`);
+    await read(`/vehicles/${id}/expenses`);
+    for (const document of (await read(`/vehicles/${id}/documents`)).items) {
+      const link = await ok(request(url, 'GET', `/documents/${document.id}/link`, { token }));
+      const content = await ok(request(link.url, 'GET', ''));
+      seen[`content of ${document.id}`] = content.toString('base64');
+    }
+  }
+  return seen;
+}

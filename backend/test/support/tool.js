@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const ENTRY = fileURLToPath(new URL('../../index.js', import.meta.url));
+
+export const fixture = (name) => fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
+
+/** A folder that lasts as long as this test file runs. */
+export function scratchFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'scratch-'));
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** Runs the real support tool with only the settings in `env`. Gives `{ code, stdout, stderr }`. */
+export const runTool = (env, ...args) =>
+  new Promise((resolve) => {
+    const options = { cwd: tmpdir(), env: { TZ: process.env.TZ, ...env } };
+    execFile(process.execPath, [ENTRY, ...args], options, (error, stdout, stderr) =>
+      resolve({ code: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
+    );
+  });
+
+/** The output of a command that must succeed. */
+export async function toolSays(env, ...args) {
+  const { code, stdout, stderr } = await runTool(env, ...args);
+  assert.equal(code, 0, stderr);
+  return stdout;
+}
