@@ -113,7 +113,7 @@ test('check 9: a reading lower than an earlier one is warned of before it is sav
   await dateField(page, 'Date').fill('2026-08-01');
   await tap(page, 'Save');
   await see(page, 'Lower than earlier reading');
-  await tap(page, 'Keep editing');
+  await tap(page, 'Correct it');
   await seeStored(driver, 'mileage', 'odometerKm', [50000]);
   await tap(page, 'Save');
   await tap(page, 'Save anyway');

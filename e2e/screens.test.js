@@ -1,33 +1,11 @@
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { inspectorFor, PHONES, wordsOf } from './support/inspection.js';
 import { inboxRow, newPlate } from './support/messaging.js';
-import {
-  assertAccessible,
-  assertFits,
-  field,
-  openTab,
-  photograph,
-  see,
-  tap,
-} from './support/screen.js';
+import { field, openTab, see, tap } from './support/screen.js';
 import { STAND_IN_CODE } from './support/drivers.js';
 import { setUpWorld } from './support/world.js';
 
 const world = setUpWorld();
-
-const PHONES = [
-  { locale: 'en-GB', width: 390, height: 844 },
-  { locale: 'en-GB', width: 320, height: 640 },
-  { locale: 'fr-FR', width: 320, height: 640 },
-  { locale: 'nl-NL', width: 320, height: 640 },
-];
-
-const wordsOf = (locale, namespace) =>
-  JSON.parse(
-    readFileSync(
-      new URL(`../frontend/locales/${locale.slice(0, 2)}/${namespace}.json`, import.meta.url),
-    ),
-  );
 
 async function busyAccount() {
   const me = await world.driver({ plate: newPlate(), nickname: 'Ada' });
@@ -51,14 +29,7 @@ for (const phone of PHONES) {
   );
   const name = `${phone.locale} at ${phone.width} px`;
 
-  async function inspect(page, screen, words) {
-    await see(page, words);
-    await page.evaluate(() => document.fonts.ready);
-    await photograph(page, `${phone.locale}-${phone.width}-${screen}`);
-    await assertFits(page);
-    // The markup is the same in every language.
-    if (phone.locale === 'en-GB' && phone.width === 320) await assertAccessible(page);
-  }
+  const inspect = inspectorFor(phone);
 
   test(`the sign-in screens fit and are accessible in ${name}`, async () => {
     const page = await world.phone(null, phone);

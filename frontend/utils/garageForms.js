@@ -60,5 +60,5 @@ export const expenseForm = expenseChange
 export const documentForm = newDocument.extend({
   file: z
     .custom(Boolean, { error: 'file_required', abort: true })
-    .refine(({ size = 0 }) => size <= DOCUMENT_MAX_BYTES, 'file_too_large'),
+    .refine(({ size }) => size <= DOCUMENT_MAX_BYTES, 'file_too_large'),
 });

@@ -23,7 +23,7 @@ function Picked({ file }) {
         <Text variant="label" numberOfLines={2}>
           {file.name}
         </Text>
-        {file.size > 0 && <Text variant="hint">{formatSize(file.size)}</Text>}
+        <Text variant="hint">{formatSize(file.size)}</Text>
       </View>
     </Card>
   );

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useDeleteDocument, useDocuments } from '../../hooks/useDocuments';
-import { removeCopies, shareDocument } from '../../services/garage/documentFiles';
+import { downloadCopy, removeCopies, shareCopy } from '../../services/garage/documentFiles';
 import { getDocumentLink } from '../../services/garage/documents';
 import { formatDate, formatSize, joinParts } from '../../utils/garageFormat';
 import { goBack } from '../../utils/navigation';
@@ -26,7 +26,8 @@ function Actions({ document }) {
   // The link on show may have expired by now, so sharing takes a new one.
   const share = useMutation({
     ...options,
-    mutationFn: async () => shareDocument(document, (await getDocumentLink(document.id)).url),
+    mutationFn: async () => downloadCopy(document, (await getDocumentLink(document.id)).url),
+    onSuccess: (uri) => void shareCopy(document, uri).catch(options.onError),
   });
   const remove = useMutation({
     ...options,
@@ -45,20 +46,20 @@ function Actions({ document }) {
   }
 
   return (
-    <View style={layout.columns}>
+    <View style={layout.pair}>
       <Button
         variant="secondary"
         icon="trash-can-outline"
         label={t('kit:delete')}
         busy={remove.isPending}
-        style={layout.fill}
+        style={layout.grow}
         onPress={askToDelete}
       />
       <Button
         icon="share-variant-outline"
         label={t('documents.share')}
         busy={share.isPending}
-        style={layout.fill}
+        style={layout.grow}
         onPress={() => share.mutate()}
       />
     </View>

@@ -35,7 +35,7 @@ function Totals({ totals, today }) {
   }
 
   return (
-    <View style={[layout.columns, layout.aboveList]}>
+    <View style={[layout.pair, layout.aboveList]}>
       <Figure label={t('expenses.thisMonth')} values={amountsIn(monthOf(today))} />
       <Figure label={t('expenses.thisYear')} values={amountsIn(yearOf(today))} />
     </View>

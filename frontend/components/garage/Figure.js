@@ -2,9 +2,9 @@ import { Card, Text } from '../kit';
 import { layout } from './layout';
 
 /** A labelled figure at the top of a tab, with one line for each of its `values`. */
-export function Figure({ label, values }) {
+export function Figure({ label, values, style }) {
   return (
-    <Card style={layout.fill}>
+    <Card style={[layout.grow, style]}>
       <Text variant="hint">{label}</Text>
       {values.map((value) => (
         <Text key={value} variant="subheader">

@@ -4,10 +4,13 @@ import { space } from '../kit';
 /** The arrangements that the garage's cards and forms share. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.row },
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   spread: { justifyContent: 'space-between' },
   columns: { flexDirection: 'row', gap: space.row },
+  // Side by side while both fit.
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: space.row },
   stack: { gap: space.row },
   aboveList: { marginBottom: space.row },
 });

@@ -1,7 +1,6 @@
 import { newestFirst } from '@driver-messaging/common/dates';
 import { averageKmPerMonth } from '@driver-messaging/common/mileage';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
 import { formatDate, formatKm } from '../../utils/garageFormat';
 import { Figure } from '../garage/Figure';
@@ -27,9 +26,7 @@ export function MileageTab({ vehicle }) {
         {t('mileage.noAverage')}
       </Text>
     ) : (
-      <View style={[layout.columns, layout.aboveList]}>
-        <Figure label={t('mileage.average')} values={[formatKm(average)]} />
-      </View>
+      <Figure label={t('mileage.average')} values={[formatKm(average)]} style={layout.aboveList} />
     );
 
   return (

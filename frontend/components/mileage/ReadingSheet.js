@@ -33,7 +33,7 @@ export function ReadingSheet(props) {
           date: formatDate(earlier.date),
         }),
         confirmLabel: t('mileage.saveAnyway'),
-        cancelLabel: t('kit:unsaved.keep'),
+        cancelLabel: t('mileage.correct'),
       })
     );
   }

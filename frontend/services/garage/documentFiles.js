@@ -6,6 +6,9 @@ import { ApiError } from '../apiError';
 
 const copies = () => new Directory(Paths.cache, 'documents');
 
+/** Android's photo picker reports the size from before it compressed the photo. */
+export const sizeOf = ({ uri }) => new File(uri).size;
+
 /** React Native streams a part from its `uri`, and Android insists on a type. */
 export const asFormPart = ({ uri, name, mimeType }) => ({
   uri,
@@ -14,7 +17,7 @@ export const asFormPart = ({ uri, name, mimeType }) => ({
 });
 
 /** Downloads a document and resolves to the copy's address. Each copy has a folder of its own. */
-export async function copyToPhone(document, url) {
+export async function downloadCopy(document, url) {
   const folder = new Directory(copies(), randomUUID());
   folder.create({ intermediates: true });
   const copy = new File(folder, documentFileName(document));
@@ -22,11 +25,9 @@ export async function copyToPhone(document, url) {
   return copy.uri;
 }
 
-export const shareDocument = async (document, url) =>
-  shareAsync(await copyToPhone(document, url), {
-    mimeType: document.mime,
-    dialogTitle: document.title,
-  });
+/** On iOS this never settles if an app is chosen and then cancelled, so nothing may wait for it. */
+export const shareCopy = ({ mime, title }, uri) =>
+  shareAsync(uri, { mimeType: mime, dialogTitle: title });
 
 /** The copies are not encrypted, so they last only as long as the Viewer is open. */
 export function removeCopies() {

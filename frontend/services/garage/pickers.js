@@ -3,13 +3,14 @@
 import { MIME_BY_EXTENSION } from '@driver-messaging/common/documents';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
+import { sizeOf } from './documentFiles';
 
 const PHOTO_OPTIONS = { mediaTypes: ['images'], quality: 0.8 };
 
 function asPickedFile({ assets }) {
   if (!assets?.length) return null;
-  const [{ uri, name, fileName, size, fileSize, mimeType, file }] = assets;
-  return { uri, name: name ?? fileName ?? 'photo.jpg', size: size ?? fileSize, mimeType, file };
+  const [{ uri, name, fileName, mimeType, file }] = assets;
+  return { uri, name: name ?? fileName ?? 'photo.jpg', size: sizeOf(assets[0]), mimeType, file };
 }
 
 export async function photograph() {
