@@ -5,15 +5,27 @@ import { completesEmail, holdsEmail, isEmailFragment } from './contact/email.js'
 import { fold } from './contact/fold.js';
 import { readGroups } from './contact/groups.js';
 import { holdsPhone } from './contact/phone.js';
-import { completesPhone, readPiece } from './contact/split.js';
+import { readPiece } from './contact/pieces.js';
+import { completesPhone } from './contact/split.js';
 
 /** Enough for a number that is sent one digit at a time. */
 export const EARLIER_MESSAGE_COUNT = 10;
 
+// The server asks both questions below of each text in turn, so the last reading is kept.
+let latest = null;
+
+function read(text) {
+  if (latest?.text !== text) {
+    const folded = fold(text);
+    latest = { text, folded, reading: readGroups(folded) };
+  }
+  return latest;
+}
+
 /** False when no earlier text could change the verdict on this one, so none need be fetched. */
 export function dependsOnEarlier(text) {
-  const folded = fold(text);
-  return isEmailFragment(folded) || readPiece(readGroups(folded)).groups.length > 0;
+  const { folded, reading } = read(text);
+  return isEmailFragment(folded) || readPiece(reading) !== null;
 }
 
 /**
@@ -21,14 +33,13 @@ export function dependsOnEarlier(text) {
  * `earlierTexts` are the same sender's previous texts in the conversation, oldest first.
  */
 export function findContact(text, earlierTexts = []) {
-  const folded = fold(text);
+  const { folded, reading } = read(text);
   if (holdsEmail(folded)) return 'email';
-  const reading = readGroups(folded);
   if (holdsPhone(reading)) return 'phone';
   if (earlierTexts.length === 0) return null;
 
   const earlier = earlierTexts.slice(-EARLIER_MESSAGE_COUNT).map(fold);
   if (isEmailFragment(folded) && completesEmail(folded, earlier)) return 'email';
   const piece = readPiece(reading);
-  return piece.groups.length > 0 && completesPhone(piece, earlier.map(readGroups)) ? 'phone' : null;
+  return piece && completesPhone(piece, earlier.map(readGroups)) ? 'phone' : null;
 }

@@ -75,6 +75,22 @@ describe('refuses a phone number', () => {
       20 hmm 12 hmm 34 hmm 56
       plus 44 then 7700 then 900123
       text me, 612 is the start of it while 345678 finishes it`,
+    'with fillers and no prefix': `
+      9123 banana 4567
+      20 apple 12 pear 34 plum 56
+      612 hello there 345 how are you 678
+      sorry, 612 bla bla 345 bla bla 678 mate
+      98765 banana 43210
+      first half 9123 second half 4567
+      starts with 612, then 345, and ends in 678`,
+    'dictated with a group that could be something else': `
+      2012 then 3456
+      call 2019 and 3456
+      911 then 234 then 567
+      at 415 dash 555 dash 0123
+      call me at 25, 05, 73, 07
+      bay 14, 847, 760, 8147
+      bay 14, 43, then 15, then 92, then 47`,
     'in other digits': `
       ０６１２３４５６７８
       ٠٦١٢٣٤٥٦٧٨
@@ -210,6 +226,16 @@ describe('passes an honest message', () => {
       Tyres 205/55 R16 91V and 225/45/17, 2.3 bar
       Front 225 40 18, rear 255 35 18
       I'm at 52.3676, 4.9041`,
+    'with a word for each number': `
+      Quote: bumper 385, paint 224, labour 168
+      450 places, 312 occupées, 138 libres
+      The quote was 1249, my excess is 350, so 899 left
+      1249 is too much, I can do 1187
+      4821 not 4812
+      385 + 224 + 168 = 777
+      Le code c'est 4821 puis 7730
+      It's a 2019, 84312 on the clock
+      Between ten fifteen and eleven thirty`,
     'with bays, codes and addresses': `
       Bays 12, 13, 14, 15 and 16 are reserved
       bays 101 102 103
@@ -229,6 +255,8 @@ describe('passes an honest message', () => {
       ul. Długa 12/14, 00-950 Warszawa`,
     'with plates and models': `
       191-D-12345 and 221-L-54321 are both blocking
+      241D123456
+      12-abc-3, 45-def-6 en 78-ghi-9
       191L12345 has its lights on
       06-D-12345, bay 214
       ZH 123456 and BL654321, call me if it's yours
@@ -294,6 +322,14 @@ describe('over several messages', () => {
       06 12 >> ensuite 34 56 >> et pour finir 78
       06:12 >> 34:56 >> 78
       bel 06 >> dan 12 34 >> en tot slot 56 78
+      appelle le 07 62 >> puis 18 94 >> et 35 à la fin
+      you can get me on 0612 >> I really need you to move the car 345 >> be quick about it now mate 678
+      my number is 9123 >> sorry, also 4567 is what you need
+      call me at 612 >> then 345 >> then 678
+      call me on 92 >> and 83 >> and 87 >> 15
+      07700 >> 214 is my bay >> 900123
+      07700 >> code 900123
+      part 1: 9123 >> part 2: 4567
       0 >> 6 >> 1 >> 2 >> 3 >> 4 >> 5 >> 6 >> 7`)) {
       const expected = thread.map((_, index) => (index === thread.length - 1 ? 'phone' : null));
       assert.deepEqual(verdicts(thread), expected, thread.join(' >> '));
@@ -322,6 +358,11 @@ describe('over several messages', () => {
       It's the 308 >> or the 2008 >> call me, I'm in 214
       06 12 >> 34 56 >> I'm in bay 14 >> back in 10 >> I have 2 kids with me >> 17:45 >> £20
       ZH 123456 >> sorry, ZH 123465
+      5 >> 10 >> 15 >> 20 >> 30
+      mileage? >> 123456 >> 2019
+      Bay 06 >> level 2 >> 1730 >> 214
+      Back at 0745 >> I'm in 214 >> 10 or 15 >> 20
+      My number is 46, yours is 64 >> the garage wants 1249
       sam at example >> thanks, moving now`)) {
       assert.deepEqual(verdicts(thread).filter(Boolean), [], thread.join(' >> '));
     }

@@ -2,7 +2,7 @@
 // Each group may have a role, so the evidence is the words in front or the shape of the whole.
 import { isAnnounced, hasCue, isInvited } from './cues.js';
 import { BARE, CONNECTED, FILLED, PUNCTUATED } from './gaps.js';
-import { is, isFirm, isLoose, isMoment } from './groups.js';
+import { is, isDoubtful, isFirm, isLoose, isMoment } from './groups.js';
 import { hasPrefix, isMobile, MIN_DIGITS_SCATTERED, someStretch } from './shapes.js';
 
 const widestGap = (stretch) => Math.max(...stretch.slice(1).map((group) => group.tie));
@@ -18,10 +18,14 @@ const fitsAnnouncement = (digits, stretch) =>
   !stretch.some(is('plate')) &&
   (isMobile(digits) || !stretch.every((group) => isMoment(group) && isArranged(group)));
 
-const fitsInvitation = (digits, stretch) =>
-  (digits.length >= MIN_DIGITS_SCATTERED || stretch.every(is('measure'))) &&
-  widestGap(stretch) <= CONNECTED &&
-  !stretch.every(isArranged);
+function fitsInvitation(digits, stretch) {
+  const mayBeShort = stretch.every(is('measure')) || stretch.slice(1).every(isDoubtful);
+  return (
+    (mayBeShort || digits.length >= MIN_DIGITS_SCATTERED) &&
+    widestGap(stretch) <= CONNECTED &&
+    !stretch.every(isArranged)
+  );
+}
 
 function fitsPrefix(digits, stretch, { isLast, speaksOfPhoning }) {
   const [first] = stretch;

@@ -36,7 +36,8 @@ const TYRE_SIZE = raw`[1-3]\d5[ /-]{1,3}[2-8][05](?:[ /-]{0,3}z?r ?|[ /-]{1,3})(
 const LOAD_INDEX = raw`c? \d{2,3}(?:/\d{2,3})?[a-z]\b`;
 const PEUGEOT = '(?:[1-6]0[4-9]|[1-5]00[78])';
 const HOUSE = raw`(?:[1-9]\d{0,2}[-/]\d{1,3}|[1-9]\d{0,3})`;
-const AFTER_LABEL = raw`(?<=\b${LABEL}(?:e?s)?(?: ${NUMBER_WORD})?(?: is| est| was)?[ :#.°=(-]{0,3}(?:[a-z]-?)?)`;
+const AFTER_LABEL = raw`(?<=\b${LABEL}(?:e?s)?(?: ${NUMBER_WORD})?(?: is| are| was| (?:c')?est)?[ :#.°=(-]{0,3}(?:[a-z]-?)?)`;
+const AFTER_HINT = raw`(?<=\b(?:${PREPOSITION}|${NUMBER_WORD}[.°]?) |#|\bn°)`;
 
 // In a message written in capitals, a short word is not part of a plate.
 const SHORT_WORD = `${CONNECTOR}|${CUE}|on|at|au|op|x`.toUpperCase();
@@ -44,7 +45,7 @@ const PLATE_LETTERS = raw`(?!(?:${SHORT_WORD})\b)[A-Z]{1,3}`;
 const IRISH_COUNTY = anyOf('c[en]? dl? g k[eky] l[dhkms]? m[hno] oy rn so t[ns]? w[dhwx]?');
 
 /** Year and half-year, county, serial: the one listed format that can hold eight digits. */
-export const IRISH_PLATE = raw`(?:[1-3]\d[12]|[0189]\d)[ -]?${IRISH_COUNTY}[ -]?[1-9]\d{0,4}`;
+export const IRISH_PLATE = raw`(?:[1-3]\d[12]|[0189]\d)[ -]?${IRISH_COUNTY}[ -]?[1-9]\d{0,5}`;
 
 /** Matches only if no further digit hangs on to either end by one of `marks`. */
 const apart = (marks, source) => raw`(?<!\d[${marks}])(?:${source})(?![${marks}]?\d)`;
@@ -57,8 +58,10 @@ const dateWith = (year) => (mark) =>
 export const FIRM = 3;
 /** Its own shape or unit speaks for it. */
 export const SHAPED = 2;
-/** Only a word nearby speaks for it, as it might for the first group of a phone number. */
+/** A word nearby names it. */
 export const NAMED = 1;
+/** Only its value or a word such as "at" speaks for it, as for many a group of a phone number. */
+export const GUESSED = 0;
 
 const role = (name, trust, sources, flags = 'iy') => ({
   name,
@@ -98,6 +101,7 @@ export const ROLES = [
     raw`(?<=[€£$] ?|(?<!\d )\b${CURRENCY} ?)${AMOUNT}(?![.,]\d)`,
     raw`[1-9]\d?(?=(?:st|nd|rd|th|e|er|eme|de|ste)\b)`,
     apart('x', `${LENGTH}(?: ?x ?${LENGTH}){1,2}`),
+    raw`(?<!\+ ?)${AMOUNT}(?: ?\+ ?${AMOUNT}){1,4}(?= ?= ?\d)`,
   ]),
   role('time', SHAPED, [apart('.', raw`${DOT_TIME}|(?:1[0-2]|[1-9])(?= ?[ap]m\b)`)]),
   role('date', SHAPED, [
@@ -114,16 +118,17 @@ export const ROLES = [
   ]),
   role('model', NAMED, [raw`(?<=\b${MAKE} (?:[a-z]{1,3} ?)?)[1-9]\d{0,3}`]),
   role('time', NAMED, [
-    raw`(?<=\b${PREPOSITION} |\b\d{4}${AND})${HOUR}${MINUTE}`,
+    raw`(?<=\b${PREPOSITION} |\b\d{4}${AND})(?=\d{4})${HOUR}${MINUTE}`,
     raw`${HOUR}[0-5][05](?= ?(?:h|hrs|hours|u|uur|[ap]m)\b| (?:to|until|till|a|tot) )`,
   ]),
-  role('year', NAMED, [YEAR]),
+  role('year', GUESSED, [YEAR]),
   role('model', NAMED, [
     raw`(?<=\b(?:${DETERMINER}|${COLOUR}) )[1-9]\d{1,3}`,
     raw`[1-9]\d{2,3}(?= ${COLOUR}\b)`,
     `${PEUGEOT}(?:${AND}${PEUGEOT}){1,6}`,
   ]),
-  role('label', NAMED, [raw`(?<=\b(?:${PREPOSITION}|${NUMBER_WORD}[.°]?) |#|\bn°)[1-9]\d{0,2}`]),
+  role('label', NAMED, [raw`${AFTER_HINT}[1-9]\d?`]),
+  role('label', GUESSED, [raw`${AFTER_HINT}[1-9]\d\d`]),
   role('address', NAMED, [
     raw`${HOUSE}(?=[a-z]?,? (?:[a-z']{1,15} ){0,2}${STREET}\b)`,
     raw`(?<=${STREET_ENDING} )${HOUSE}`,
@@ -139,7 +144,7 @@ export const ROLES = [
     ],
     MINDING_CASE,
   ),
-  role('emergency', NAMED, ['112|999|911|101|111|116 ?(?:000|111|117|123)']),
+  role('emergency', GUESSED, ['112|999|911|101|111|116 ?(?:000|111|117|123)']),
   role(
     'plate',
     NAMED,
@@ -150,5 +155,8 @@ export const ROLES = [
     ],
     MINDING_CASE,
   ),
-  role('plate', NAMED, [raw`(?<=\b[a-z]{1,3}-?)\d{1,4}(?=-?[a-z]{1,3}\b)`]),
+  role('plate', NAMED, [
+    raw`(?<=\b[a-z]{1,3}-?)\d{1,4}(?=-?[a-z]{1,3}\b)`,
+    raw`(?<![\w-])\d\d?-[a-z]{2,3}-\d{1,3}(?![\w-])`,
+  ]),
 ];

@@ -1,9 +1,10 @@
 // Finds a phone number within one text.
 import { hasCue, isAnnounced, isInvited } from './cues.js';
 import { isDressed } from './dressed.js';
+import { isDictated } from './dictated.js';
 import { NAMED } from './formats.js';
-import { BARE, chains, CONNECTED, FILLED, measureGap } from './gaps.js';
-import { assignRoles, digitsOf, is, isFirm, isLoose, isMoment } from './groups.js';
+import { BARE, chains, measureGap } from './gaps.js';
+import { countDigits, is, isFirm, isLoose, isMoment } from './groups.js';
 import {
   hasPrefix,
   isMobile,
@@ -15,10 +16,7 @@ import {
 } from './shapes.js';
 
 const FEW_GROUPS = 3;
-const LAST_IN_LIST = / (?:and|et|en) $/i;
 const NORTH_AMERICAN_GROUPS = '3,3,4';
-
-const count = (groups) => digitsOf(groups).length;
 
 const isYear = is('year');
 const hasDecimals = (groups) =>
@@ -49,7 +47,7 @@ function isWritten({ text, groups }) {
   );
   return runs.some((run) => {
     const [first] = run;
-    const digits = count(run);
+    const digits = countDigits(run);
     if (digits < MIN_DIGITS_SHORT || isFirm(first)) return false;
     if (first.hasPlus) return true;
     if (isExplained(run)) return false;
@@ -57,37 +55,10 @@ function isWritten({ text, groups }) {
   });
 }
 
-/** Round amounts, or a rising list: "150, 300, 450", "118, 204 and 316". */
-function isEnumeration(chain) {
-  if (chain.some(hasPrefix)) return false;
-  const rises = chain.slice(1).every((group, index) => group.digits - chain[index].digits > 0);
-  const isListed = chain[1]?.gap === ', ' && LAST_IN_LIST.test(chain.at(-1).gap);
-  return (rises && isListed) || chain.every((group) => /[05]$/.test(group.digits));
-}
-
-const hasOneFiller = (chain) => chain.slice(2).every((group) => group.gap === chain[1].gap);
-
-/** "612, 345, 678", "20 then 12 then 34 then 56", "612 apple 345 pear 678". */
-function isDictated({ groups }) {
-  const tiedBy = (limit) =>
-    chains(
-      groups,
-      (group, previous) => group.tie <= limit && isLoose(group) && isLoose(previous),
-    ).filter((chain) => !isEnumeration(chain));
-  return (
-    tiedBy(CONNECTED).some((chain) => isLoose(chain[0]) && count(chain) >= MIN_DIGITS) ||
-    tiedBy(FILLED).some(
-      (chain) =>
-        chain.length > 2 &&
-        count(chain) >= (hasOneFiller(chain) ? MIN_DIGITS : MIN_DIGITS_SCATTERED),
-    )
-  );
-}
-
 /** Loose groups however far apart, after a prefix or with talk of phoning. */
 function isScattered({ text, groups }) {
   const loose = groups.filter(isLoose);
-  if (count(loose) < MIN_DIGITS) return false;
+  if (countDigits(loose) < MIN_DIGITS) return false;
   const isCued = hasCue(text);
   const isFewAndCued = isCued && loose.length <= FEW_GROUPS;
   return loose.some((first, start) => {
@@ -105,10 +76,9 @@ function isScattered({ text, groups }) {
 /** Takes the result of `readGroups`. */
 export function holdsPhone(reading) {
   const { groups } = reading;
-  const digits = count(groups);
+  const digits = countDigits(groups);
   if (digits < MIN_DIGITS_SHORT) return false;
   if (groups.some((group) => group.digits.length >= MIN_DIGITS)) return true;
-  assignRoles(reading);
   for (const group of groups) group.tie = measureGap(group.gap);
   if (isWritten(reading)) return true;
   return (

@@ -10,6 +10,8 @@ export const MAX_DIGITS = 15;
 /** The group starts with a trunk 0, an international 00 or a plus sign. */
 export const hasPrefix = (group) => group.hasPlus || group.digits[0] === '0';
 
+export const isRoundAmount = (digits) => /^(?!0)(?:\d{0,3}[05]|\d{3,4}[05]0)$/.test(digits);
+
 export const isNational = (digits) => /^0[1-9]\d{8,9}$/.test(digits);
 
 /** A mobile number where the app's languages are spoken, to the digit. */

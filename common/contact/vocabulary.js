@@ -26,7 +26,7 @@ export const NUMBER_WORD = anyOf('numbers? numeros? nummers? no nr n num');
 
 /** Name the number before them: "20 minutes". */
 export const UNIT = anyOf(`
-  secs? seconds? secondes? seconden mins? mn minutes? minuten minuut minuutjes? h hrs? hours?
+  secs? seconds secondes? seconden mins? mn minutes? minuten minuut minuutjes? h hrs? hours?
   heures? u uur days? jours? dagen weeks? semaines? weken months? mois maanden years? ans jaar
   o'?_?clock ish times fois keer digits? chiffres? cijfers?
   mm cm m km kms k mi miles? mph kph kmh met(?:er|re)s? kilomet(?:er|re)s? yards? yds? feet ft
@@ -94,7 +94,7 @@ export const SEQUENCE_WORD = anyOf(`
 
 /** Set two numbers apart as two things: "214 or 215". */
 export const DIVIDER = anyOf(`
-  or not to from until till at in on of for than vs but
+  or not to from until till til at in on of for than vs but
   ou pas a au de du dans sur pour mais tot van om op voor niet maar naar
 `);
 
