@@ -18,5 +18,9 @@ export function normalisePlate(typed) {
   return { plate };
 }
 
-/** Recipients see the sender's plate, so claiming such a "plate" would pass on a phone number. */
-export const plateIsPhoneNumber = (plate) => /[0-9O]{8}/.test(plate);
+/**
+ * Recipients see the sender's plate, so claiming such a "plate" would pass on a phone number.
+ * I counts as 1 only in a run of nine, since II1234IO is a Ukrainian plate. L never does, since
+ * 191L12345 is an Irish one.
+ */
+export const plateIsPhoneNumber = (plate) => /[0-9O]{8}|[0-9OI]{9}/.test(plate);

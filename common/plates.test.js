@@ -58,3 +58,19 @@ test('a run of eight digits, counting O as 0, is a phone number', () => {
     assert.equal(plateIsPhoneNumber(plate), false, plate);
   }
 });
+
+test('I counts as 1 in a run too long for any real plate', () => {
+  for (const plate of ['O6I2345678', '6I2345678', '0470I2I456']) {
+    assert.equal(plateIsPhoneNumber(plate), true, plate);
+  }
+  for (const plate of [
+    'II1234IO',
+    'AI123456',
+    'RI1234II',
+    '241D123456',
+    '241L123456',
+    '12MO123456',
+  ]) {
+    assert.equal(plateIsPhoneNumber(plate), false, plate);
+  }
+});
