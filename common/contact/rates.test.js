@@ -29,7 +29,7 @@ function holdToTarget(context, kind, samples) {
   assert.ok(right / samples.length >= TARGETS[kind], JSON.stringify(wrong, null, 2));
 }
 
-for (const name of ['development', 'held-out', 'third']) {
+for (const name of ['development', 'held-out', 'third', 'fourth']) {
   const set = JSON.parse(readFileSync(new URL(`fixtures/${name}.json`, import.meta.url), 'utf8'));
   for (const kind of Object.keys(TARGETS)) {
     test(`meets its target on the model-labelled ${name} set: ${kind}`, (context) => {
