@@ -108,7 +108,7 @@ test('check 6: the 11th conversation of a day gets "Slow down", and nothing is s
   const page = await world.phone(sender);
   await sendAlert(page, newPlate());
   await see(page, 'Slow down — try again later');
-  await see(page, /^You can send again: Tomorrow, \d\d:\d\d\.$|^You can send again: Today/);
+  await see(page, /^You can send again: (Today|Tomorrow), \d+:\d\d\.$/);
   await seeBubbles(page, ['You: Your lights are on']);
   assert.equal((await sender.api('GET', '/conversations')).items.length, 10);
 

@@ -2,6 +2,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startServerProcess } from '../../backend/test/support/process.js';
+import { toolSays } from '../../backend/test/support/tool.js';
 import { driversOf } from './drivers.js';
 
 const GENEROUS = { LIMIT_MESSAGES_PER_MINUTE: '100000', LIMIT_SIGN_INS_PER_HOUR: '100000' };
@@ -23,6 +24,7 @@ export async function startServer(settings) {
   return {
     url,
     ...driversOf(url),
+    support: (...args) => toolSays({ DATA_DIR: dataDir }, ...args),
 
     /** Kills the server, runs `whileDown`, and starts it again on the same data. */
     async restart(whileDown) {

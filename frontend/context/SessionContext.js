@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useSyncExternalStore } from 'react';
-import { currentSession, forgetSession, onSessionChange, readSession } from '../services/session';
+import { currentSession, onSessionChange, readSession } from '../services/session';
 
 const SessionContext = createContext(null);
 
@@ -8,9 +8,6 @@ export const useSession = () => use(SessionContext);
 
 export function SessionProvider({ children }) {
   const session = useSyncExternalStore(onSessionChange, currentSession);
-  useEffect(() => {
-    // Android cannot decrypt the keystore after some system changes; signing in again mends that.
-    readSession().catch(forgetSession);
-  }, []);
+  useEffect(() => void readSession(), []);
   return session === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;
 }

@@ -21,7 +21,7 @@ const THREADS_READY_OFFLINE = 10;
 /** Keeps the cached inbox and threads in step with the live channel. */
 export function useLiveMessages() {
   const queryClient = useQueryClient();
-  const { conversations } = useInboxQuery();
+  const { conversations, query } = useInboxQuery();
 
   useEffect(() => {
     const stops = [
@@ -44,7 +44,10 @@ export function useLiveMessages() {
     return () => stops.forEach((stop) => stop());
   }, [queryClient]);
 
+  // A catch-up drops fetches that are under way, so this runs after every fetch of the inbox.
+  const { isFetching } = query;
   useEffect(() => {
+    if (isFetching) return;
     for (const { id, lastMessage } of conversations.slice(0, THREADS_READY_OFFLINE)) {
       const { loaded, items } = cachedThread(queryClient, id);
       const current = loaded && (!lastMessage || items.some((item) => item.id === lastMessage.id));
@@ -54,5 +57,5 @@ export function useLiveMessages() {
         ?.isActive();
       if (!current && !open) queryClient.prefetchQuery(threadQuery(queryClient, id));
     }
-  }, [queryClient, conversations]);
+  }, [queryClient, conversations, isFetching]);
 }

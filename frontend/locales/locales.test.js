@@ -83,7 +83,8 @@ test.each(Object.keys(resources))('nobody can take a %s label as a nickname', (l
 });
 
 test("the app speaks the first of the phone's languages that it knows, else English", () => {
-  const locale = (languageTag) => ({ languageTag, languageCode: languageTag.slice(0, 2) });
-  expect(pickLocale(['de-BE', 'nl-BE', 'fr-BE'].map(locale)).languageTag).toBe('nl-BE');
-  expect(pickLocale([locale('pl-PL')]).languageCode).toBe('en');
+  const locale = (languageCode, regionCode) => ({ languageCode, regionCode });
+  expect(pickLocale([locale('de', 'BE'), locale('nl', 'BE'), locale('fr', 'BE')])).toBe('nl-BE');
+  expect(pickLocale([locale('pl', 'PL')])).toBe('en-PL');
+  expect(pickLocale([{ ...locale('en', null), languageTag: 'en-US@posix' }])).toBe('en');
 });

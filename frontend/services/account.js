@@ -1,5 +1,5 @@
 import { api, bearer, publicApi } from './api';
-import { currentSession, forgetSession, saveSession } from './session';
+import { currentSession, forgetSession, reviseSession, saveSession } from './session';
 import { workspaceOf } from './workspace';
 
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -21,7 +21,18 @@ export async function signIn({ email, code }) {
   await saveSession({ accountId: profile.id, token, refreshToken, country: profile.country });
 }
 
-export const getProfile = () => api.get('/account');
+/** The session keeps the country, so that a start without signal knows that setup is done. */
+const noteCountry = ({ id, country }) =>
+  reviseSession(
+    (session) => session.accountId === id && session.country !== country,
+    (session) => ({ ...session, country }),
+  );
+
+export async function getProfile() {
+  const profile = await api.get('/account');
+  await noteCountry(profile);
+  return profile;
+}
 
 export async function updateProfile(change) {
   const profile = await api.patch('/account', change);
@@ -29,7 +40,7 @@ export async function updateProfile(change) {
   const { queryClient } = workspaceOf(profile.id);
   await queryClient.cancelQueries({ queryKey: PROFILE });
   queryClient.setQueryData(PROFILE, profile);
-  await saveSession({ ...currentSession(), country: profile.country });
+  await noteCountry(profile);
 }
 
 async function leavePhone(storage) {

@@ -1,3 +1,4 @@
+import { createTurns } from '../utils/turns';
 import { notificationFor } from '../utils/wording';
 import { getProfile } from './account';
 import { getInboxPage } from './conversations';
@@ -6,18 +7,16 @@ import { pushGateway } from './pushGateway';
 const KEY = 'announced';
 const REMEMBERED = 200;
 
-let lastTurn = Promise.resolve();
+const inTurn = createTurns();
 
 /** Notes that the user has been told of these messages. Resolves to the ids that were news. */
 export function noteAnnounced(storage, ids) {
-  const turn = lastTurn.then(async () => {
+  return inTurn(async () => {
     const known = (await storage.get(KEY)) ?? [];
     const news = ids.filter((id) => !known.includes(id));
     if (news.length > 0) await storage.set(KEY, [...news, ...known].slice(0, REMEMBERED));
     return news;
   });
-  lastTurn = turn.catch(() => {});
-  return turn;
 }
 
 export const unreadReplies = (conversations) =>

@@ -2,7 +2,7 @@ import { PAGE_MAX_ITEMS } from '@driver-messaging/common/limits';
 import { create, isAxiosError } from 'axios';
 import { ApiError } from './apiError';
 import { serverUrl } from './serverUrl';
-import { currentSession, forgetSession, readSession, saveSession } from './session';
+import { currentSession, readSession, reviseSession } from './session';
 
 const TIMEOUT_MS = 15_000;
 
@@ -35,13 +35,13 @@ async function rotateTokens(rejectedToken) {
   // Another browser tab may have rotated them, and using the old one would end the session.
   const session = await readSession();
   if (session?.token !== rejectedToken) return;
-  const unchanged = () => currentSession()?.refreshToken === session.refreshToken;
+  const unchanged = ({ refreshToken }) => refreshToken === session.refreshToken;
   try {
     const tokens = await publicApi.post('/auth/refresh', { refreshToken: session.refreshToken });
-    if (unchanged()) await saveSession({ ...currentSession(), ...tokens });
+    await reviseSession(unchanged, (latest) => ({ ...latest, ...tokens }));
   } catch (error) {
     if (error.status !== 401 && error.code !== 'suspended') throw error;
-    if (unchanged()) await forgetSession();
+    await reviseSession(unchanged, () => null);
   }
 }
 

@@ -3,18 +3,24 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { resources } from '../locales';
 
-const FALLBACK = { languageCode: 'en', languageTag: 'en-GB' };
+const FALLBACK = 'en';
 
-/** The first of the phone's languages that the app speaks. */
-export const pickLocale = (locales) =>
-  locales.find(({ languageCode }) => languageCode in resources) ?? FALLBACK;
+/**
+ * The first of the phone's languages that the app speaks, with the phone's region. The system's own
+ * tag is not used, because Intl rejects some, such as en-US@posix.
+ */
+export function pickLocale(locales) {
+  const spoken = locales.find(({ languageCode }) => languageCode in resources);
+  const { regionCode } = spoken ?? locales[0];
+  return [spoken?.languageCode ?? FALLBACK, regionCode].filter(Boolean).join('-');
+}
 
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources,
-  lng: pickLocale(getLocales()).languageTag,
-  fallbackLng: FALLBACK.languageCode,
+  lng: pickLocale(getLocales()),
+  fallbackLng: FALLBACK,
   defaultNS: 'kit',
   initAsync: false,
   interpolation: { escapeValue: false },

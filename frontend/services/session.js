@@ -1,8 +1,10 @@
 import { createSignal } from '../utils/signal';
+import { createTurns } from '../utils/turns';
 import { vault } from './vault';
 
 const KEY = 'session';
 const changes = createSignal();
+const inTurn = createTurns();
 
 /** `{ accountId, token, refreshToken, country }`, null when signed out, undefined until read. */
 let session;
@@ -13,17 +15,26 @@ function publish(next) {
   return next;
 }
 
-export const currentSession = () => session;
-export const onSessionChange = changes.subscribe;
-
-export const readSession = async () => publish(JSON.parse(await vault.getItem(KEY)));
-
-export async function saveSession(next) {
-  await vault.setItem(KEY, JSON.stringify(next));
+async function store(next) {
+  await (next ? vault.setItem(KEY, JSON.stringify(next)) : vault.removeItem(KEY));
   publish(next);
 }
 
-export async function forgetSession() {
-  await vault.removeItem(KEY);
-  publish(null);
-}
+// A keychain that cannot be read just now is left as it is.
+const stored = () => vault.getItem(KEY).then(JSON.parse, () => session ?? null);
+
+export const currentSession = () => session;
+export const onSessionChange = changes.subscribe;
+export const readSession = () => inTurn(async () => publish(await stored()));
+export const saveSession = (next) => inTurn(() => store(next));
+export const forgetSession = () => saveSession(null);
+
+/**
+ * Stores `revise(session)` if the session still passes `applies`. It starts from what is stored,
+ * which another browser tab may have changed.
+ */
+export const reviseSession = (applies, revise) =>
+  inTurn(async () => {
+    const latest = await stored();
+    if (latest && applies(latest)) await store(revise(latest));
+  });

@@ -24,6 +24,7 @@ export function workspaceOf(accountId) {
 onSessionChange(() => {
   if (!open || open.accountId === currentSession()?.accountId) return;
   open.outbox.stop();
+  open.queryClient.cancelQueries();
   open.storage.erase({ except: OUTBOX_PREFIX });
   open = null;
   pushGateway.clear();

@@ -12,7 +12,7 @@ export function format(instant, options) {
   return formatters.get(key).format(new Date(instant));
 }
 
-export const formatTime = (instant) => format(instant, { timeStyle: 'short' });
+export const formatTime = (instant) => format(instant, { hour: 'numeric', minute: '2-digit' });
 
 /** "Today", "Yesterday", a weekday or a date. */
 export function formatDay(instant, now = Date.now()) {

@@ -1,3 +1,5 @@
+import { createTurns } from '../../utils/turns';
+
 export const OUTBOX_PREFIX = 'outbox/';
 
 /**
@@ -12,16 +14,11 @@ export function createEntries(storage, onChange) {
     onChange();
   }
 
-  const ready = storage
-    .list(OUTBOX_PREFIX)
-    .then((stored) => publish(stored.map((entry) => ({ ...entry, waited: true }))));
-  let lastTurn = ready;
-
-  function inTurn(task) {
-    const turn = lastTurn.then(task);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  }
+  const inTurn = createTurns();
+  const ready = inTurn(async () => {
+    const stored = await storage.list(OUTBOX_PREFIX);
+    publish(stored.map((entry) => ({ ...entry, waited: true })));
+  });
 
   async function write(id, entry) {
     await (entry ? storage.set(OUTBOX_PREFIX + id, entry) : storage.remove(OUTBOX_PREFIX + id));

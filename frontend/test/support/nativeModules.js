@@ -1,37 +1,35 @@
 // Stand-ins for native code. Everything written in JavaScript, and the server, is the real thing.
 import 'react-native-gesture-handler/jestSetup';
+import { notificationModules as mockNotifications, system as mockSystem } from './system';
 
-const mockSystem = () => require('./system').system;
-const mockNotifications = (name) => require('./system').notificationModules[name];
-
-jest.mock('expo-notifications/build/NotificationScheduler', () => mockNotifications('scheduler'));
-jest.mock('expo-notifications/build/NotificationPresenterModule', () =>
-  mockNotifications('presenter'),
+jest.mock('expo-notifications/build/NotificationScheduler', () => mockNotifications.scheduler);
+jest.mock(
+  'expo-notifications/build/NotificationPresenterModule',
+  () => mockNotifications.presenter,
 );
-jest.mock('expo-notifications/build/NotificationPermissionsModule', () =>
-  mockNotifications('permissions'),
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => mockNotifications.permissions,
 );
-jest.mock('expo-notifications/build/NotificationChannelManager', () =>
-  mockNotifications('channels'),
-);
-jest.mock('expo-notifications/build/NotificationsEmitterModule', () =>
-  mockNotifications('emitter'),
-);
-// metro.config.js leaves this out of the app too.
+jest.mock('expo-notifications/build/NotificationChannelManager', () => mockNotifications.channels);
+jest.mock('expo-notifications/build/NotificationsEmitterModule', () => mockNotifications.emitter);
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+// metro.config.js leaves these two out of the app too.
+jest.mock('expo-notifications/build/TopicSubscriptionModule', () => ({}));
 jest.mock('expo-notifications/build/DevicePushTokenAutoRegistration.fx', () => ({}));
 
 jest.mock('expo-secure-store', () => ({
-  getItemAsync: async (key) => mockSystem().keychain.get(key) ?? null,
-  setItemAsync: async (key, value) => void mockSystem().keychain.set(key, value),
-  deleteItemAsync: async (key) => void mockSystem().keychain.delete(key),
+  getItemAsync: async (key) => mockSystem.keychain.get(key) ?? null,
+  setItemAsync: async (key, value) => void mockSystem.keychain.set(key, value),
+  deleteItemAsync: async (key) => void mockSystem.keychain.delete(key),
 }));
 jest.mock('expo-task-manager', () => ({
-  defineTask: (name, task) => mockSystem().tasks.set(name, task),
+  defineTask: (name, task) => mockSystem.tasks.set(name, task),
 }));
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task/build/BackgroundTask.types'),
   getStatusAsync: async () => require('expo-background-task').BackgroundTaskStatus.Available,
-  registerTaskAsync: async (name, options) => void (mockSystem().registeredTasks[name] = options),
+  registerTaskAsync: async (name, options) => void (mockSystem.registeredTasks[name] = options),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-localization', () => {
@@ -43,6 +41,13 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `drivermessaging://${path}`,
   addEventListener: () => ({ remove() {} }),
 }));
+
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
+  open: jest.fn(),
+}));
+for (const name of ['TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${name}`, () => ({}));
+}
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,0 +1,227 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import {
+  inboxRow,
+  newPlate,
+  raised,
+  say,
+  seeBubbles,
+  sendAlert,
+  startConversation,
+  storedTexts,
+  untilLive,
+} from './support/messaging.js';
+import { button, eventually, field, openTab, see, seeNo, tap } from './support/screen.js';
+import { setUpWorld } from './support/world.js';
+
+const world = setUpWorld({ LIMIT_MESSAGES_PER_MINUTE: '100', LIMIT_UNANSWERED_MESSAGES: '3' });
+const NO_PHONES = 'Phone numbers cannot be shared here, so that you both stay anonymous';
+
+test('Compose explains each mistake beside its field and keeps what was typed', async () => {
+  const me = await world.driver({ plate: newPlate() });
+  const page = await world.phone(me, { route: '/compose' });
+  await see(page, 'They will see you as');
+  await field(page, 'Number plate').fill('A');
+  await tap(page, 'Send');
+  await see(page, 'A plate has 2 to 10 letters or digits');
+  await field(page, 'Number plate').fill(me.plate);
+  await tap(page, 'Send');
+  await see(page, "That's your own car");
+  await see(page, 'Pick a quick reply or write a message');
+  await field(page, 'Or write your own').fill('bel 06-12345678');
+  await see(page, NO_PHONES);
+  await see(page, '15/300');
+
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
+  assert.equal(await field(page, 'Or write your own').inputValue(), 'bel 06-12345678');
+  assert.deepEqual((await me.api('GET', '/conversations')).items, []);
+});
+
+test('Compose sends a tile and a text to the chosen country, from the chosen car, once', async () => {
+  const holder = await world.driver({ plate: newPlate(), country: 'FR' });
+  const me = await world.driver({ plate: newPlate(), nickname: 'Ben' });
+  const second = await me.api('POST', '/vehicles', { plate: newPlate(), country: 'GB' });
+  const page = await world.phone(me, { route: '/compose' });
+  await field(page, 'Number plate').fill(holder.plate);
+  await tap(page, 'Country: United Kingdom');
+  await page.getByRole('radio', { name: 'France' }).click();
+  await see(page, `To ${holder.plate} · France`);
+  await page.getByRole('radio', { name: "You're blocking me in" }).click();
+  await field(page, 'Add a few words (optional)').fill('<b>hi</b>');
+  await tap(page, 'Change car');
+  await page.getByRole('radio', { name: second.plate }).click();
+  await button(page, 'Send').dblclick();
+  await seeBubbles(page, ["You: You're blocking me in · Sent", 'You: <b>hi</b> · Sent']);
+
+  const reader = await world.phone(holder, { locale: 'fr-FR' });
+  await inboxRow(reader, `${second.plate} · Ben`).click();
+  await see(reader, 'Votre voiture me bloque');
+  assert.equal(await reader.getByRole('article').count(), 2);
+});
+
+test('a phone number is stopped while typing, also when it is split, and the draft survives', async () => {
+  const { holder, route } = await startConversation(world);
+  const page = await world.phone(holder, { route });
+  await say(page, '07700');
+  await see(page, '07700');
+  await field(page, 'Write a message').fill('900123');
+  await see(page, NO_PHONES);
+  assert.ok(await button(page, 'Send').isDisabled());
+
+  await field(page, 'Write a message').fill('back at 17:45, bay 214');
+  await seeNo(page, NO_PHONES);
+  await tap(page, 'Back');
+  await see(page, 'Draft: back at 17:45, bay 214');
+  await page.go(route);
+  await eventually(async () =>
+    assert.equal(await field(page, 'Write a message').inputValue(), 'back at 17:45, bay 214'),
+  );
+});
+
+test('a refused message stays on its bubble until the writer acts', async () => {
+  const { holder, sender, conversation, route } = await startConversation(world);
+  const page = await world.phone(sender, { route });
+  for (const words of ['one', 'two', 'too many']) await say(page, words);
+  await see(page, 'Slow down — try again later');
+  await see(page, 'You can write again once they reply.');
+  await holder.reply(conversation, { quickCode: 'thanks' });
+  await page.reload();
+  await see(page, 'Slow down — try again later');
+
+  await tap(page, 'Edit');
+  await seeNo(page, 'Slow down — try again later');
+  assert.equal(await field(page, 'Write a message').inputValue(), 'too many');
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'one', 'two', 'thanks']);
+});
+
+test('a reply raises a toast elsewhere in the app, nothing in its conversation, and two phones agree', async () => {
+  const { holder, sender, conversation } = await startConversation(world);
+  const page = await world.phone(holder, { route: '/settings' });
+  const second = await world.phone(holder);
+  await untilLive(page);
+  await sender.reply(conversation, { body: 'Level 2' });
+  await second.getByRole('tab', { name: 'Messages, 1 unread' }).waitFor();
+  await page.getByRole('alert').getByText('Level 2').click();
+  await second.getByRole('tab', { name: 'Messages', exact: true }).waitFor();
+
+  await sender.reply(conversation, { body: 'By the lift' });
+  await seeBubbles(page, ['Them: Your lights are on', 'Them: Level 2', 'Them: By the lift']);
+  assert.equal(await page.getByRole('alert').count(), 0);
+  assert.deepEqual(await raised(page), []);
+  const offered = await page.getByRole('toolbar').getByRole('button').allInnerTexts();
+  assert.match(offered.slice(0, 2).join(), /Moving now.*Thanks/s);
+  await button(page, 'Moving now').dblclick();
+  await see(second, 'You: Moving now');
+  await say(page, 'Done');
+  await see(second, 'You: Done');
+  assert.deepEqual((await storedTexts(holder, conversation)).slice(3), ['moving_now', 'Done']);
+});
+
+test('"Report and block" does both, and Settings undoes the block', async () => {
+  const { holder, route } = await startConversation(world);
+  const page = await world.phone(holder, { route });
+  await tap(page, 'More options');
+  await tap(page, 'Report');
+  await page.getByRole('radio', { name: 'Spam' }).click();
+  await tap(page, 'Report and block');
+  await see(page, 'You blocked this driver');
+  assert.deepEqual(
+    (await holder.api('GET', '/export')).reports.map(({ reason }) => reason),
+    ['spam'],
+  );
+
+  await page.go('/settings');
+  await tap(page, 'Blocked drivers');
+  await tap(page, 'Unblock Unregistered driver · Ben');
+  await see(page, 'Nobody is blocked');
+  await page.go(route);
+  await field(page, 'Write a message').waitFor();
+});
+
+test('a deleted conversation comes back with only its new messages', async () => {
+  const { holder, sender, conversation } = await startConversation(world);
+  const page = await world.phone(holder);
+  await inboxRow(page, 'Unregistered driver').click();
+  await tap(page, 'More options');
+  await tap(page, 'Delete conversation');
+  await tap(page, 'Delete');
+  await see(page, 'No messages yet');
+
+  await sender.reply(conversation, { body: 'Me again' });
+  await inboxRow(page, 'Unregistered driver · Ben, 1 unread').click();
+  await seeBubbles(page, ['Them: Me again']);
+});
+
+test('when a car is sold, each side is told why the conversation is closed', async () => {
+  const { holder, sender, route } = await startConversation(world);
+  const a = await world.phone(holder, { route });
+  const b = await world.phone(sender, { route });
+  await field(b, 'Write a message').waitFor();
+  await holder.api('DELETE', `/vehicles/${holder.vehicle.id}`);
+  await see(a, 'You removed your car from your garage.');
+  await see(b, 'The other driver no longer has this car on the app.');
+  assert.equal(await field(b, 'Write a message').count(), 0);
+
+  await tap(b, 'Write to this plate again');
+  await b.getByRole('radio', { name: 'Thanks' }).click();
+  await tap(b, 'Send');
+  await seeBubbles(b, ['You: Thanks · Pending']);
+});
+
+test('a pending message that can no longer arrive says "Not delivered"', async () => {
+  const me = await world.driver();
+  const plate = newPlate();
+  const page = await world.phone(me);
+  await sendAlert(page, plate);
+  await see(page, 'Pending · 30 days left');
+  await me.api('POST', '/vehicles', { plate, country: 'GB' });
+  await seeBubbles(page, ['You: Your lights are on · Not delivered']);
+  await see(page, 'You have since added this car to your own garage.');
+});
+
+test('Settings saves the nickname and switches, and exports the records', async () => {
+  const { holder } = await startConversation(world);
+  const page = await world.phone(holder, { route: '/settings' });
+  await page.getByRole('button', { name: /^Nickname/ }).click();
+  await field(page, 'Nickname (optional)').fill('Support');
+  await tap(page, 'Save');
+  await see(page, 'That nickname is reserved');
+  await field(page, 'Nickname (optional)').fill('Ada L');
+  await tap(page, 'Save');
+  await see(page, 'Ada L');
+  await page.getByRole('switch', { name: 'Email if unread' }).click();
+  await eventually(async () =>
+    assert.equal((await holder.api('GET', '/account')).emailWhenUnread, false),
+  );
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: /^Export my data/ }).click(),
+  ]);
+  const exported = JSON.stringify(JSON.parse(await readFile(await download.path())));
+  for (const mine of [holder.email, holder.plate, 'Ada L', 'lights_on'])
+    assert.ok(exported.includes(mine), mine);
+});
+
+test('deleting the account empties the phone, and the partner sees "Deleted driver"', async () => {
+  const { holder, sender, route } = await startConversation(world);
+  const partner = await world.phone(sender, { route });
+  const page = await world.phone(holder, { route: '/settings' });
+  await see(partner, /^Ada/);
+  await tap(page, 'Delete account');
+  await tap(page, 'Delete for good');
+  await see(page, 'Send code');
+  await page.waitForFunction(() => localStorage.length === 0);
+
+  await see(partner, 'Deleted driver');
+  await see(partner, 'The other driver deleted their account.');
+  await seeNo(partner, /Ada/);
+});
+
+test('Messages explains what is missed while notifications are denied', async () => {
+  const page = await world.phone(await world.driver(), { notifications: 'denied' });
+  await see(page, 'Notifications are off');
+  await see(page, /^You won't hear about new messages until you open the app/);
+});

@@ -1,0 +1,208 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  inboxRow,
+  newPlate,
+  say,
+  seeBubbles,
+  sendAlert,
+  signInThroughScreens,
+  startConversation,
+  storedTexts,
+  untilLive,
+} from './support/messaging.js';
+import { eventually, openTab, see, seeNo, tap } from './support/screen.js';
+import { setUpWorld } from './support/world.js';
+
+const world = setUpWorld();
+const ALERT = 'You: Your lights are on · Sent';
+const WAITING = 'Waiting for connection';
+
+async function senderInConversation() {
+  const story = await startConversation(world);
+  const page = await world.phone(story.sender, { route: story.route });
+  await seeBubbles(page, [ALERT]);
+  await untilLive(page);
+  return { ...story, page };
+}
+
+const untilCached = (page, words) =>
+  page.waitForFunction(
+    (wanted) =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.endsWith('/cache') && value.includes(wanted),
+      ),
+    words,
+  );
+
+test('messages written without signal survive a reload, then arrive once and in order', async () => {
+  const { page, sender, conversation } = await senderInConversation();
+  await untilCached(page, 'startedByMe');
+  page.line.cut();
+  for (const words of ['one', 'never mind', 'two']) await say(page, words);
+  await see(page, WAITING);
+  await page.reload();
+  await seeBubbles(page, [ALERT, 'You: one', 'You: never mind', 'You: two']);
+  await see(page, WAITING);
+  await tap(page.getByRole('article', { name: 'never mind' }).locator('../..'), 'Cancel');
+  await seeNo(page, 'never mind');
+
+  page.line.restore();
+  await seeBubbles(page, [ALERT, 'You: one · Sent', 'You: two · Sent']);
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'one', 'two']);
+});
+
+test('a message whose answer is lost is stored once', async () => {
+  const { page, sender, conversation } = await senderInConversation();
+  page.line.loseAnswers();
+  await say(page, 'one');
+  await eventually(async () =>
+    assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'one']),
+  );
+  page.line.cut();
+  await say(page, 'two');
+  await see(page, WAITING);
+
+  page.line.restore();
+  await seeBubbles(page, [ALERT, 'You: one · Sent', 'You: two · Sent']);
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'one', 'two']);
+});
+
+test("the day's 10th conversation succeeds although its answer is lost and the app restarts", async () => {
+  const sender = await world.driver();
+  for (let count = 0; count < 9; count++) await sender.write(newPlate(), { quickCode: 'alarm' });
+  const page = await world.phone(sender);
+  await see(page, 'You: Your alarm is going off');
+  await untilCached(page, '"vehicles"');
+  await untilLive(page);
+  const inbox = async () => (await sender.api('GET', '/conversations')).items;
+
+  page.line.loseAnswers();
+  await sendAlert(page, newPlate());
+  await eventually(async () => assert.equal((await inbox()).length, 10));
+  page.line.cut();
+  await page.reload();
+  await say(page, 'Level 2');
+  await see(page, WAITING);
+
+  page.line.restore();
+  await seeBubbles(page, ['You: Your lights are on · Pending', 'You: Level 2 · Pending']);
+  const [conversation, ...others] = await inbox();
+  assert.equal(others.length, 9);
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'Level 2']);
+  await page.waitForURL(`**/conversation/${conversation.id}`);
+});
+
+test('after a gap, messages, receipts and unread counts catch up by themselves', async () => {
+  const { page, holder, conversation } = await senderInConversation();
+  page.line.cut();
+  await see(page, 'No connection. Trying again…');
+  await holder.api('POST', `/conversations/${conversation.id}/read`, {});
+  await holder.reply(conversation, { body: 'one' });
+  await holder.reply(conversation, { body: 'two' });
+  page.line.restore();
+  await seeBubbles(page, ['You: Your lights are on · Read', 'Them: one', 'Them: two']);
+
+  await tap(page, 'Back');
+  await page.getByRole('tab', { name: 'Messages', exact: true }).waitFor();
+  page.line.cut();
+  await holder.reply(conversation, { body: 'three' });
+  page.line.restore();
+  await inboxRow(page, `${holder.plate} · Ada, 1 unread, three`).waitFor();
+  await page.getByRole('tab', { name: 'Messages, 1 unread' }).waitFor();
+});
+
+test('a server that is killed mid-conversation loses nothing and signs nobody out', async () => {
+  const { page, holder, route } = await senderInConversation();
+  const other = await world.phone(holder, { route });
+  await say(page, 'before');
+  await seeBubbles(other, ['Them: Your lights are on', 'Them: before']);
+
+  await world.restart(async () => {
+    await say(page, 'during');
+    await see(page, WAITING);
+  });
+  await see(other, 'during');
+  await say(other, 'after');
+  await seeBubbles(page, [
+    'You: Your lights are on · Read',
+    'You: before · Read',
+    'You: during · Read',
+    'Them: after',
+  ]);
+});
+
+test('the inbox and a thread that was never opened can be read offline, and reading syncs later', async () => {
+  const { holder, sender, conversation } = await startConversation(world);
+  await sender.reply(conversation, { body: 'Level 2' });
+  const page = await world.phone(holder);
+  await untilCached(page, 'lights_on');
+  page.line.cut();
+  await page.reload();
+  await inboxRow(page, 'Unregistered driver · Ben, 2 unread').click();
+  await seeBubbles(page, ['Them: Your lights are on', 'Them: Level 2']);
+  await tap(page, 'Back');
+  await inboxRow(page, 'Unregistered driver · Ben, Level 2').waitFor();
+
+  page.line.restore();
+  await eventually(async () => {
+    const { lastMessage } = await sender.api('GET', `/conversations/${conversation.id}`);
+    assert.equal(lastMessage.status, 'read');
+  });
+});
+
+test('an alert that waited over an hour is sent only when the writer agrees', async () => {
+  const { page, sender, conversation } = await senderInConversation();
+  page.line.cut();
+  await say(page, 'old news');
+  await see(page, WAITING);
+  await page.evaluate(() => {
+    const realNow = Date.now;
+    Date.now = () => realNow() + 61 * 60 * 1000;
+  });
+  page.line.restore();
+  await see(page, 'This waited over an hour. Do you still want to send it?');
+  await say(page, 'fresh');
+  await seeBubbles(page, [ALERT, 'You: fresh · Sent', 'You: old news']);
+
+  await tap(page, 'Send anyway');
+  await seeBubbles(page, [ALERT, 'You: fresh · Sent', 'You: old news · Sent']);
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'fresh', 'old news']);
+});
+
+test('what one account left unsent is never sent as the next account', async () => {
+  const { page, sender, holder, conversation } = await senderInConversation();
+  page.line.cut();
+  await say(page, 'private');
+  await tap(page, 'Back');
+  await openTab(page, 'Settings');
+  await tap(page, 'Sign out');
+  await see(page, '1 message or change has not been sent yet. Signing out discards it.');
+  await tap(page, 'Sign out');
+  await see(page, 'Send code');
+  await page.waitForFunction(() => localStorage.length === 0);
+
+  page.line.restore();
+  const next = await world.driver();
+  await signInThroughScreens(page, next.email);
+  await see(page, 'No messages yet');
+  await sendAlert(page, holder.plate, 'Thanks');
+  await seeBubbles(page, ['You: Thanks · Sent']);
+  assert.deepEqual(await storedTexts(sender, conversation), ['lights_on']);
+  assert.ok(!JSON.stringify(await holder.api('GET', '/export')).includes('private'));
+});
+
+test('a rejected token is refreshed once, and a session that has ended signs out', async () => {
+  const { page, holder, conversation } = await senderInConversation();
+  await page.evaluate(() => {
+    localStorage.session = JSON.stringify({ ...JSON.parse(localStorage.session), token: 'old' });
+  });
+  await page.reload();
+  await holder.reply(conversation, { body: 'still here' });
+  await see(page, 'still here');
+  assert.equal(page.line.requests.filter((call) => call === 'POST /auth/refresh').length, 1);
+
+  const { refreshToken } = await page.evaluate(() => JSON.parse(localStorage.session));
+  await holder.api('POST', '/auth/sign-out', { refreshToken });
+  await see(page, 'Send code');
+});
