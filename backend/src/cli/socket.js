@@ -2,35 +2,22 @@
 // tool's behalf. The socket's folder admits its owner alone, who could read the database anyway.
 // The tool sends one JSON line, and gets lines of { stream, text } and a last one of { exitCode }.
 import { once } from 'node:events';
-import { chmod, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { chmod, mkdir, rm } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../utils/OperatorError.js';
+import { withShortPath } from '../utils/shortPath.js';
 import { COMMANDS } from './commands/index.js';
 import { runReporting } from './running.js';
 import { createTerminal } from './terminal.js';
 
-const LONGEST_SOCKET_PATH = 100;
 const NO_SERVER = ['ENOENT', 'ECONNREFUSED'];
 
 const socketFile = (settings) => path.join(settings.DATA_DIR, 'support', 'socket');
 const linesOf = (socket) => createInterface({ input: socket, crlfDelay: Infinity });
 const write = (stream, text) => new Promise((resolve) => stream.write(text, resolve));
 const send = (socket, message) => write(socket, `${JSON.stringify(message)}\n`);
-
-/** The system cuts a long socket path short, so a deep folder is reached through a brief link. */
-async function withShortPath(file, use) {
-  if (Buffer.byteLength(file) <= LONGEST_SOCKET_PATH) return use(file);
-  const scratch = await mkdtemp(path.join(tmpdir(), 'support-'));
-  try {
-    await symlink(path.dirname(file), path.join(scratch, 'to'));
-    return await use(path.join(scratch, 'to', path.basename(file)));
-  } finally {
-    await rm(scratch, { recursive: true });
-  }
-}
 
 async function answer(ctx, socket) {
   const leaving = new AbortController();

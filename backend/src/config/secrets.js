@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { link, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { OperatorError } from '../utils/OperatorError.js';
+import { syncFolder } from '../utils/syncFolder.js';
 
 export const secretFile = (settings) => path.join(settings.DATA_DIR, 'secret.key');
 
@@ -15,6 +16,7 @@ async function readOrGenerate(file) {
       if (error.code !== 'EEXIST') throw error;
     });
     await rm(draft);
+    await syncFolder(path.dirname(file));
   }
   return (await readFile(file, 'utf8')).trim();
 }

@@ -3,7 +3,7 @@ import { removeLooseFiles } from '../services/garage/looseFiles.js';
 import { purgeDeletedAccounts } from '../services/leaving.js';
 import { sendUnreadMails } from '../services/unreadMail.js';
 import { MINUTE, SECOND } from '../utils/time.js';
-import { removeExpiredRows, vacuumEmbedded } from './housekeeping.js';
+import { removeExpiredRows, tidyEmbedded } from './housekeeping.js';
 
 /** Each job keeps its state in the database, and is safe to run on every server at once. */
 export const JOBS = [
@@ -11,7 +11,7 @@ export const JOBS = [
   { run: purgeDeletedAccounts, every: 30 * SECOND },
   { run: removeLooseFiles, every: 10 * MINUTE },
   { run: removeExpiredRows, every: 10 * MINUTE },
-  { run: vacuumEmbedded, every: 10 * MINUTE },
+  { run: tidyEmbedded, every: MINUTE },
 ];
 
 /** Runs each job now and then at its interval. Returns a function that waits for them to stop. */
