@@ -5,8 +5,19 @@ export async function serveCommand() {
   const settings = loadSettings();
   const { ctx, url, close } = await serve(settings);
 
-  let closing;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= close()));
+  // Node's own report would print the error's message, which can quote a user's data.
+  process.on('uncaughtException', (err) => {
+    ctx.log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
+
+  async function stop(signal) {
+    ctx.log.info({ signal }, 'stopping');
+    await close();
+    ctx.log.info('stopped');
+  }
+  let stopping;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop(signal)));
 
   ctx.log.info({ url }, 'listening');
   console.log(`Open ${url}/app/`);

@@ -1,5 +1,6 @@
 import { Refusal } from '@driver-messaging/common/errors';
 import { toRefusal } from '../utils/failures.js';
+import { describeRequest } from './requestLog.js';
 
 export function unknownRoute() {
   throw new Refusal('not_found');
@@ -11,8 +12,9 @@ function fromExpress(error) {
   return new Refusal({ 404: 'not_found', 413: 'body_too_large' }[error.status] ?? 'malformed');
 }
 
-export const answerError = (log) => (error, _req, res, _next) => {
-  const { status, code, message, field, retryAfter } = toRefusal(fromExpress(error), log);
+export const answerError = (log) => (error, req, res, _next) => {
+  const refusal = toRefusal(fromExpress(error), log, describeRequest(req));
+  const { status, code, message, field, retryAfter } = refusal;
   if (res.headersSent) return res.destroy();
   if (retryAfter) res.set('Retry-After', String(retryAfter));
   res.status(status).json({ code, message, field });

@@ -1,13 +1,15 @@
-/** One line per request. It names the route's pattern: a real address can hold a plate or a token. */
+/** The route's pattern: a real address can hold a plate or a token. */
+export const describeRequest = (req) => ({ method: req.method, route: req.route?.path });
+
+/** One line per request. A health check that passed is only worth one when debugging. */
 export const requestLog = (log) => (req, res, next) => {
   if (log.isLevelEnabled('info')) {
     const start = performance.now();
     res.on('close', () => {
       const ms = Math.round(performance.now() - start);
-      log.info(
-        { method: req.method, route: req.route?.path, status: res.statusCode, ms },
-        'request',
-      );
+      const status = res.writableFinished ? res.statusCode : null;
+      const level = req.route?.path === '/health' && status === 200 ? 'debug' : 'info';
+      log[level]({ ...describeRequest(req), status, ms }, 'request');
     });
   }
   next();

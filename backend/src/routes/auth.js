@@ -5,6 +5,7 @@ import {
 } from '@driver-messaging/common/schemas/account';
 import { z } from 'zod';
 import { languageOf } from '../controllers/route.js';
+import { addressOf } from '../middleware/address.js';
 import { refreshSession, signOut } from '../services/sessions.js';
 import { requestCode, verifyCode } from '../services/signIn.js';
 import * as replies from './replies.js';
@@ -17,7 +18,7 @@ export default [
     body: codeRequest,
     reply: z.strictObject({}),
     async handle({ ctx, body, req }) {
-      await requestCode(ctx, { ...body, address: req.ip, language: languageOf(req) });
+      await requestCode(ctx, { ...body, address: addressOf(req), language: languageOf(req) });
       return {};
     },
   },

@@ -6,8 +6,8 @@ const LOST_REPLY_GRACE = MINUTE;
 const ROTATIONS_KEPT = 10;
 export const SESSION_IDLE_LIFE = 365 * DAY;
 
-const tokensFor = (ctx, { id, generation }) => ({
-  token: signToken(ctx, 'access', { sid: id }, { expiresIn: '1h' }),
+const tokensFor = (ctx, { id, userId, generation }) => ({
+  token: signToken(ctx, 'access', { sid: id, sub: userId }, { expiresIn: '1h' }),
   refreshToken: signToken(ctx, 'refresh', { sid: id, generation }, { noTimestamp: true }),
 });
 
@@ -17,14 +17,20 @@ export async function startSession(ctx, tx, userId) {
   return tokensFor(ctx, await tx.session.create({ data }));
 }
 
-/** Returns the caller behind an access token. Every use reads the session, so ending it is instant. */
-export async function authenticate(ctx, token) {
+/** Who an access token was given to, without asking the database. `checkSession` must follow. */
+export function readCaller(ctx, token) {
   const claims = readToken(ctx, 'access', token);
-  const [session] = claims
-    ? await ctx.sql('SELECT "userId" FROM "Session" WHERE id = $1', [claims.sid])
-    : [];
-  if (!session) throw new Refusal('unauthorized');
-  return { userId: session.userId, sessionId: claims.sid };
+  if (!claims?.sub) throw new Refusal('unauthorized');
+  return { userId: claims.sub, sessionId: claims.sid };
+}
+
+/** Returns the caller if their session lives. Every use reads it, so ending it is instant. */
+export async function checkSession(ctx, caller) {
+  const [session] = await ctx.sql('SELECT "userId" FROM "Session" WHERE id = $1', [
+    caller.sessionId,
+  ]);
+  if (session?.userId !== caller.userId) throw new Refusal('unauthorized');
+  return caller;
 }
 
 export async function findLiveSessionIds(ctx, ids) {

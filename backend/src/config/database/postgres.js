@@ -1,16 +1,27 @@
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { OperatorError } from '../../utils/OperatorError.js';
-import { SECOND } from '../../utils/time.js';
+import { MINUTE, SECOND } from '../../utils/time.js';
 
 const OLDEST_VERSION = 15;
+
+const SESSION_SETTINGS = [
+  // Prisma's adapter reads and writes times as if the session were in UTC.
+  'TimeZone=UTC',
+  'DateStyle=ISO',
+  'jit=off',
+  // A machine that vanishes gives up its locks within a minute.
+  'tcp_keepalives_idle=30',
+  'tcp_keepalives_interval=10',
+  'tcp_keepalives_count=3',
+];
 
 export const connectionOptions = (settings) => ({
   connectionString: settings.DATABASE_URL,
   connectionTimeoutMillis: 10 * SECOND,
   keepAlive: true,
-  // Prisma's adapter reads and writes times as if the session were in UTC.
-  options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  keepAliveInitialDelayMillis: 10 * SECOND,
+  options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
 });
 
 async function checkServer(pool) {
@@ -37,7 +48,9 @@ export async function openPostgres(settings, log) {
   const statementNames = new Map();
   async function sql(text, values) {
     if (!statementNames.has(text)) statementNames.set(text, `s${statementNames.size}`);
-    return (await pool.query({ name: statementNames.get(text), text, values })).rows;
+    const name = statementNames.get(text);
+    // Sends queue behind this, so a connection that has gone silent must not keep it waiting.
+    return (await pool.query({ name, text, values, query_timeout: MINUTE })).rows;
   }
 
   async function withConnection(work) {
