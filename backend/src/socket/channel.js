@@ -2,13 +2,15 @@ import { Refusal } from '@driver-messaging/common/errors';
 import { JSON_MAX_BYTES } from '@driver-messaging/common/limits';
 import { parseInput } from '@driver-messaging/common/schemas/base';
 import { Server } from 'socket.io';
-import { authenticate, findLiveSessionIds } from '../services/sessions.js';
+import { checkSession, findLiveSessionIds, readCaller } from '../services/sessions.js';
 import { toRefusal } from '../utils/failures.js';
+import { CALLS_WAITING, createGate } from '../utils/gate.js';
 import { SECOND } from '../utils/time.js';
 import { CLIENT_EVENTS } from './events.js';
+import { cutOff, guardConnection } from './guard.js';
 
 const CONNECTIONS_PER_ACCOUNT = 20;
-const OPEN_CALLS_PER_CONNECTION = 64;
+const GOODBYE_PATIENCE = 2 * SECOND;
 
 const errorView = ({ code, message, status, retryAfter }) => ({
   code,
@@ -25,20 +27,24 @@ export function openChannel(ctx, httpServer) {
     maxHttpBufferSize: JSON_MAX_BYTES,
     connectTimeout: 10 * SECOND,
   });
+  io.engine.on('connection', guardConnection);
   // The handshake request would otherwise stay in memory as long as its connection.
   io.on('connection', (socket) => (socket.conn.request = null));
 
   const calls = new Set();
+  const handshakes = createGate(1);
   let closing = false;
 
   async function answer(socket, { schema, handle }, input, acknowledge) {
     socket.openCalls += 1;
     try {
       if (closing) throw new Refusal('unavailable');
-      if (socket.openCalls > OPEN_CALLS_PER_CONNECTION) {
+      if (socket.openCalls > CALLS_WAITING) {
         throw new Refusal('limit_requests', { retryAfter: 1 });
       }
-      const result = await handle(ctx, socket.data, parseInput(schema, input), socket);
+      // Replaced, so that a waiting call does not keep whatever else came with it.
+      input = parseInput(schema, input);
+      const result = await handle(ctx, socket.data, input, socket);
       acknowledge?.(result);
     } catch (error) {
       const refusal = toRefusal(error, ctx.log);
@@ -56,8 +62,12 @@ export function openChannel(ctx, httpServer) {
   }
 
   io.use(async (socket, next) => {
+    if (closing || socket.conn.greeted) return cutOff(socket.conn);
+    socket.conn.greeted = true;
     try {
-      socket.data = await authenticate(ctx, socket.handshake.auth.token);
+      const caller = readCaller(ctx, socket.handshake.auth.token);
+      socket.handshake.auth = {};
+      socket.data = await handshakes(caller.userId, () => checkSession(ctx, caller));
       if (ctx.live.connectionCount(socket.data.userId) >= CONNECTIONS_PER_ACCOUNT) {
         throw new Refusal('limit_requests', { retryAfter: 60 });
       }
@@ -84,7 +94,10 @@ export function openChannel(ctx, httpServer) {
     async close() {
       closing = true;
       await Promise.all(calls);
-      for (const connection of Object.values(io.engine.clients)) connection.close();
+      const connections = Object.values(io.engine.clients);
+      for (const connection of connections) connection.close();
+      // A phone that has lost its signal never answers the goodbye.
+      setTimeout(() => connections.forEach(cutOff), GOODBYE_PATIENCE).unref();
     },
   };
 }
