@@ -8,6 +8,8 @@ import { SECOND } from '../utils/time.js';
 
 const CHANNEL = 'driver_messaging';
 const SERVER_NAME = 'driver messaging relay';
+const NOTE_MAX_BYTES = 7999;
+const WELCOME_PATIENCE = 2 * SECOND;
 const FIND_PEERS = `
   SELECT pid FROM pg_stat_activity
   WHERE datname = current_database() AND application_name = $1 AND pid <> pg_backend_pid()`;
@@ -21,6 +23,10 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
   let unsent = [];
   let sending = null;
   let gap = false;
+  // Peers that may not know of this server yet, and so may keep their events to themselves.
+  const unaware = new Set();
+  const allAware = new AbortController();
+  let open = false;
 
   const findPeers = async (connection) =>
     (await connection.query(FIND_PEERS, [SERVER_NAME])).rows.map((row) => row.pid);
@@ -31,7 +37,12 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
     if (Array.isArray(note)) return onEvent(note);
     if (note === 'leaving') peers.delete(processId);
     else peers.add(processId);
+    if (note === 'joining') send({ welcome: processId });
     if (note === 'back') gap = true;
+    if (note.welcome === connection.processID && unaware.delete(processId)) {
+      if (open) gap = true;
+      else if (unaware.size === 0) allAware.abort();
+    }
   }
 
   function drop(connection, error) {
@@ -42,10 +53,9 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
     connection.end().catch(() => {});
   }
 
-  async function connect(greeting) {
+  async function connect() {
     const connection = new pg.Client({
       ...connectionOptions(settings),
-      application_name: serving ? SERVER_NAME : undefined,
       query_timeout: 10 * SECOND,
     });
     connection.on('error', (error) => drop(connection, error));
@@ -53,14 +63,15 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
     peers = new Set();
     try {
       await connection.connect();
+      // The name marks a peer, so it is taken only once this connection can hear.
       if (serving) await connection.query(`LISTEN ${CHANNEL}`);
+      if (serving) await connection.query(`SET application_name = '${SERVER_NAME}'`);
       for (const pid of await findPeers(connection)) peers.add(pid);
     } catch (error) {
       drop(connection, error);
       throw error;
     }
     client = connection;
-    if (serving) await send(greeting);
   }
 
   async function flush() {
@@ -74,14 +85,19 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
   }
 
   function send(note) {
-    unsent.push(JSON.stringify(note));
+    const text = JSON.stringify(note);
+    // PostgreSQL refuses a longer note, so that account's apps are told to fetch instead.
+    const fits = Buffer.byteLength(text) <= NOTE_MAX_BYTES;
+    unsent.push(fits ? text : JSON.stringify([note[0], 'resync', {}]));
     return (sending ??= flush());
   }
 
   async function check() {
     if (!client) {
       gap = true;
-      await connect('back');
+      await connect();
+      if (serving) await send('back');
+      log.warn('relay connection restored');
     }
     const known = [...peers];
     const present = await findPeers(client);
@@ -102,7 +118,16 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
     }
   }
 
-  await connect('joining');
+  async function join() {
+    for (const pid of peers) unaware.add(pid);
+    await send('joining');
+    if (unaware.size === 0) return;
+    await pause(WELCOME_PATIENCE, null, { signal: allAware.signal }).catch(() => {});
+  }
+
+  await connect();
+  if (serving) await join();
+  open = true;
   const watching = watch();
 
   return {
