@@ -195,6 +195,23 @@ test('check 12: deleting a vehicle releases its claim, and a new message to it i
   assert.equal(conversation.state, 'pending');
 });
 
+test('a plate that support released can be claimed again, once nobody else holds it', async () => {
+  const driver = await keeper(world);
+  await world.support('claims', 'release', driver.plate, '--country', 'GB');
+  const rival = await world.driver({ plate: driver.plate });
+  const page = await driver.open('overview');
+  await tap(page, 'Claim again');
+  await see(page, 'Plate already claimed');
+  await button(page, 'Report').waitFor();
+
+  await rival.api('DELETE', `/vehicles/${rival.vehicle.id}`);
+  await page.reload();
+  await tap(page, 'Claim again');
+  await see(page, `Messages to ${driver.plate} reach you again`);
+  await seeNo(page, 'Plate released');
+  assert.equal((await driver.api('GET', `/vehicles/${driver.vehicle.id}`)).claimed, true);
+});
+
 test('a failed upload keeps its form, and trying again stores one document', async () => {
   const driver = await keeper(world);
   const page = await driver.open('documents');

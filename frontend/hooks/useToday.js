@@ -8,7 +8,7 @@ function onNewDay(notify) {
   let timer;
   function check() {
     clearTimeout(timer);
-    timer = setTimeout(check, momentOn(plusDays(today(), 1), 0) - Date.now());
+    timer = setTimeout(check, momentOn(plusDays(today(), 1), 0) - new Date());
     notify();
   }
   const appState = AppState.addEventListener('change', check);

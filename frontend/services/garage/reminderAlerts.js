@@ -1,5 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { createTurns } from '../../utils/turns';
 import { i18n } from '../i18n';
 import { currentSession, onSessionChange } from '../session';
 
@@ -7,8 +8,8 @@ const CHANNEL_ID = 'reminders';
 
 export const canScheduleAlerts = true;
 
+const inTurn = createTurns();
 let scheduled = null;
-let lastTurn = Promise.resolve();
 
 async function replaceAll(alerts) {
   const plan = JSON.stringify(alerts);
@@ -39,7 +40,7 @@ async function replaceAll(alerts) {
  * while it has no permission; the plan is then not remembered, so the next call tries again.
  */
 export function scheduleAlerts(alerts) {
-  lastTurn = lastTurn.then(() => replaceAll(alerts)).catch(() => {});
+  inTurn(() => replaceAll(alerts)).catch(() => {});
 }
 
 onSessionChange(() => {

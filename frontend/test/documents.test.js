@@ -1,0 +1,104 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { isRunningInExpoGo } from 'expo';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync } from 'expo-image-picker';
+import { shareAsync } from 'expo-sharing';
+import { serverUrl } from '../services/serverUrl';
+import { driver, launch, newPlate, see, signedInAs, tap } from './support/app';
+
+const mockDisk = new Map();
+const mockLoadPdfLibrary = jest.fn(() => ({ default: 'Pdf' }));
+
+jest.mock('react-native-pdf', () => mockLoadPdfLibrary());
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: false }),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    constructor(parent, name) {
+      this.uri = name ? `${parent.uri}/${name}` : parent;
+    }
+    size = 2048;
+    contents = () => [...mockDisk.keys()].filter((uri) => uri.startsWith(this.uri));
+    get exists() {
+      return this.contents().length > 0;
+    }
+    create() {}
+    delete = () => this.contents().forEach((uri) => mockDisk.delete(uri));
+    static async downloadFileAsync(url, { uri }) {
+      mockDisk.set(uri, (await require('axios').get(url)).data);
+    }
+  }
+  return { File: Entry, Directory: Entry, Paths: { cache: { uri: 'file:///cache' } } };
+});
+
+const CONTENT = '%PDF-1.7 policy';
+
+async function openDocumentsTab() {
+  const account = await driver({ plate: newPlate() });
+  const form = [
+    ['title', 'Policy 2026/27'],
+    ['type', 'insurance'],
+    ['file; filename=a', CONTENT],
+  ].map(
+    ([name, value]) => `--edge\r\nContent-Disposition: form-data; name=${name}\r\n\r\n${value}\r\n`,
+  );
+  await axios.post(
+    `${serverUrl()}/vehicles/${account.vehicle.id}/documents`,
+    `${form.join('')}--edge--`,
+    {
+      headers: {
+        authorization: `Bearer ${account.token}`,
+        'content-type': 'multipart/form-data; boundary=edge',
+      },
+    },
+  );
+  signedInAs(account);
+  launch();
+  await tap('Garage', 'tab');
+  await tap(new RegExp(account.plate));
+  await tap('Documents', 'tab');
+}
+
+test('with the camera denied, a file can still be picked', async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: 'file:///cache/1.pdf', name: 'Invoice.pdf' }],
+  });
+  await openDocumentsTab();
+  await tap('Add document');
+  await tap('Camera');
+  await see('The app cannot use the camera. You can still choose a photo or a file.');
+  expect(launchCameraAsync).not.toHaveBeenCalled();
+  await tap('Files');
+  await see('Invoice.pdf');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Invoice');
+});
+
+test('the PDF library loads only to show a PDF outside Expo Go, and no copy outlives the Viewer', async () => {
+  isRunningInExpoGo.mockReturnValue(true);
+  await openDocumentsTab();
+  await tap(/^Policy/);
+  await see('This file cannot be shown here');
+  await tap('Share');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType }] = shareAsync.mock.lastCall;
+  expect([uri.split('/').at(-1), mimeType, mockDisk.get(uri)]).toEqual([
+    'Policy 2026 27.pdf',
+    'application/pdf',
+    CONTENT,
+  ]);
+  expect(mockLoadPdfLibrary).not.toHaveBeenCalled();
+  await tap('Back');
+
+  isRunningInExpoGo.mockReturnValue(false);
+  await tap(/^Policy/);
+  const { source, trustAllCerts } = await waitFor(() => screen.UNSAFE_getByType('Pdf').props);
+  expect([mockDisk.get(source.uri), trustAllCerts]).toEqual([CONTENT, false]);
+  await tap('Back');
+  await waitFor(() => expect(mockDisk.size).toBe(0));
+});
