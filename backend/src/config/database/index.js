@@ -6,7 +6,7 @@ import { migrate } from './migrate.js';
 export const openDriver = async (settings, log) =>
   settings.DATABASE_URL
     ? (await import('./postgres.js')).openPostgres(settings, log)
-    : (await import('./embedded.js')).openEmbedded(settings);
+    : (await import('./embedded.js')).openEmbedded(settings, log);
 
 /**
  * Opens and migrates PostgreSQL, or else the embedded database. `db` is Prisma. `sql(text, values)`
