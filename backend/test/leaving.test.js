@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { exportAccount } from '../src/services/exporting.js';
 import { purgeDeletedAccounts } from '../src/services/leaving.js';
 import { DAY } from '../src/utils/time.js';
 import { moveClock } from './support/clock.js';
@@ -101,6 +102,12 @@ test('deleting at once ends every session, connection, device, link and claim', 
     const { other, canSend, closedReason } = await partner.driver.view(conversation);
     assert.deepEqual([other, canSend, closedReason], [DELETED, false, 'other_deleted']);
   }
+});
+
+test('an export that is overtaken by the deletion is refused', async () => {
+  const driver = await signIn(server);
+  await ok(driver.delete('/account'));
+  await assert.rejects(exportAccount(server.ctx, { userId: driver.id }), { code: 'unauthorized' });
 });
 
 test('the purge leaves a partner nothing unread, and the last to leave takes the conversation', async () => {

@@ -14,7 +14,7 @@ const profileView = (user) => ({
 
 export async function readProfile(ctx, caller) {
   const user = await ctx.db.user.findUnique({ where: { id: caller.userId } });
-  if (!user) throw new Refusal('unauthorized');
+  if (!user || user.deletionRequestedAt) throw new Refusal('unauthorized');
   return profileView(user);
 }
 
