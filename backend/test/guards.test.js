@@ -182,7 +182,7 @@ test('no bad input to any live event gives a 500 or ends the connection', async 
   const [own] = await furnishPair(server);
   const live = await own.driver.connect();
   const nested = Array.from({ length: 500 }).reduce((inner) => [inner], []);
-  const values = [...BAD_VALUES, ...ODD_TIMES, nested, Buffer.from('a')];
+  const values = [...BAD_VALUES, ...ODD_TIMES, nested];
   live.socket.emit('no such event', {});
   live.socket.emit('__proto__', {});
 

@@ -201,7 +201,7 @@ test('an access token lasts an hour, and a session a year after its last refresh
   const first = await session();
   moveClock(HOUR);
   await refused(account(first), 401, 'unauthorized');
-  await refused(refresh({ refreshToken: first.token }), 401, 'unauthorized');
+  await refused(refresh({ refreshToken: `${first.refreshToken}a` }), 401, 'unauthorized');
   moveClock(364 * DAY);
   await removeExpiredRows(server.ctx);
   const second = await ok(refresh(first));

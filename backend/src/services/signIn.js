@@ -1,6 +1,5 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@driver-messaging/common/errors';
-import ipaddr from 'ipaddr.js';
 import { DAY, fromNow, HOUR, MINUTE } from '../utils/time.js';
 import { lockAccount } from './locks.js';
 import { mailTexts } from './mailTexts.js';
@@ -19,18 +18,12 @@ const emailRules = (email) => [
   { name: `codes today for ${email}`, limit: 15, period: DAY },
 ];
 
-/** One IPv6 subscriber has a whole /64 of addresses to choose from. */
-function networkOf(address) {
-  if (!ipaddr.isValid(address)) return address;
-  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
-}
-
 /** Never looks the account up, so neither its reply nor its timing says whether there is one. */
 export async function requestCode(ctx, { email, address, language }) {
   const [, ...emailUses] = await throttle(
     ctx,
     {
-      name: `codes from ${networkOf(address)}`,
+      name: `codes from ${address}`,
       limit: ctx.settings.LIMIT_SIGN_INS_PER_HOUR,
       period: HOUR,
     },
