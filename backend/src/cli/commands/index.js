@@ -19,8 +19,8 @@ export const GROUPS = {
  *
  * name           One word, or a group and a word.
  * declare        Adds arguments and options to the commander command; their values form `input`.
- * run            Gets { ctx, input, operator, terminal, signal }. In the server, `signal` aborts
- *                when the tool goes away or the server stops.
+ * run            Gets { ctx, input, operator, terminal, signal }. `signal` aborts when the tool is
+ *                interrupted, or the server that runs the command stops.
  * needsData      True if a database that does not exist yet is an error.
  * opensDatabase  True if `run` gets { settings, log } in place of a context, always in the tool.
  */

@@ -29,7 +29,8 @@ export async function writeArchive(target, fill) {
       // The archive says only that it was closed; the file says why, such as a full disk.
       const fail = async (error) => reject((await failure) ?? error);
       if (pack.destroying) return fail();
-      pack.entry({ name, mode: 0o600 }, content, (error) => (error ? fail(error) : resolve()));
+      const done = (error) => (error ? fail(error) : resolve());
+      pack.entry({ name, mode: 0o600 }, content, done).on('error', fail);
     });
 
   try {

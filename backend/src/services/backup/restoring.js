@@ -107,6 +107,7 @@ async function restoreInto(settings, execute, entries, manifest, needsSecret) {
 
 function causeOf(error) {
   if (error instanceof OperatorError || error.syscall) return error.message.replace(/\.$/, '');
+  if (error.severity) return `the database refused it (${error.message})`;
   return `it is damaged, or not a backup (${error.message})`;
 }
 
