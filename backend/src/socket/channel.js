@@ -32,33 +32,46 @@ export function openChannel(ctx, httpServer) {
   io.on('connection', (socket) => (socket.conn.request = null));
 
   const calls = new Set();
+  // By account, because calls outlive their connection and another can be opened.
+  const openCalls = new Map();
   const handshakes = createGate(1);
   let closing = false;
 
-  async function answer(socket, { schema, handle }, input, acknowledge) {
-    socket.openCalls += 1;
+  const refuse = (error, acknowledge) => {
+    const refusal = toRefusal(error, ctx.log);
+    acknowledge?.({ error: errorView(refusal) });
+  };
+
+  async function answer(socket, handle, input, acknowledge) {
+    const { userId } = socket.data;
+    openCalls.set(userId, (openCalls.get(userId) ?? 0) + 1);
     try {
-      if (closing) throw new Refusal('unavailable');
-      if (socket.openCalls > CALLS_WAITING) {
-        throw new Refusal('limit_requests', { retryAfter: 1 });
-      }
-      // Replaced, so that a waiting call does not keep whatever else came with it.
-      input = parseInput(schema, input);
       const result = await handle(ctx, socket.data, input, socket);
       acknowledge?.(result);
     } catch (error) {
-      const refusal = toRefusal(error, ctx.log);
-      acknowledge?.({ error: errorView(refusal) });
+      refuse(error, acknowledge);
     }
-    socket.openCalls -= 1;
+    const left = openCalls.get(userId) - 1;
+    if (left > 0) openCalls.set(userId, left);
+    else openCalls.delete(userId);
   }
 
+  // Checks the input here, so that a waiting call does not keep whatever else came with it.
   function onCall(socket, name, input, acknowledge) {
     if (!CLIENT_EVENTS.has(name)) return;
     const reply = [acknowledge, input].find((argument) => typeof argument === 'function');
-    const call = answer(socket, CLIENT_EVENTS.get(name), input, reply);
-    calls.add(call);
-    call.then(() => calls.delete(call));
+    const { schema, handle } = CLIENT_EVENTS.get(name);
+    try {
+      if (closing) throw new Refusal('unavailable');
+      if (openCalls.get(socket.data.userId) >= CALLS_WAITING) {
+        throw new Refusal('limit_requests', { retryAfter: 1 });
+      }
+      const call = answer(socket, handle, parseInput(schema, input), reply);
+      calls.add(call);
+      call.then(() => calls.delete(call));
+    } catch (error) {
+      refuse(error, reply);
+    }
   }
 
   io.use(async (socket, next) => {
@@ -79,7 +92,6 @@ export function openChannel(ctx, httpServer) {
   });
 
   io.on('connection', async (socket) => {
-    socket.openCalls = 0;
     socket.onAny((name, input, acknowledge) => onCall(socket, name, input, acknowledge));
     socket.on('disconnect', () => ctx.live.leave(socket));
     ctx.live.join(socket);
