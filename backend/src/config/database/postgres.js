@@ -1,7 +1,7 @@
-import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import { OperatorError } from '../../utils/OperatorError.js';
 import { MINUTE, SECOND } from '../../utils/time.js';
+import { postgresAdapter } from './postgresAdapter.js';
 
 const OLDEST_VERSION = 15;
 
@@ -62,5 +62,5 @@ export async function openPostgres(settings, log) {
     }
   }
 
-  return { adapter: new PrismaPg(pool), sql, withConnection, lanes: 3, close: () => pool.end() };
+  return { adapter: postgresAdapter(pool), sql, withConnection, lanes: 3, close: () => pool.end() };
 }
