@@ -38,7 +38,9 @@ export const packages = step({
   make() {
     console.log('Installing packages…');
     const npm = process.env.npm_execpath ? [process.execPath, process.env.npm_execpath] : ['npm'];
-    return run(npm[0], [...npm.slice(1), 'ci', '--ignore-scripts', '--include=dev']);
+    // `npm ci` starts by deleting every package, which a small change to the lock file does not need.
+    const install = existsSync(path.join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
+    return run(npm[0], [...npm.slice(1), ...install, '--ignore-scripts', '--include=dev']);
   },
 });
 
