@@ -1,7 +1,7 @@
 // Two processes on one embedded database would silently lose rows. The lock is a listening socket,
 // because the system answers for its owner while that lives, however long it stalls or sleeps, and
 // stops the moment it dies. A lock with a timestamp can do neither.
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, readdir, realpath, rm } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
@@ -10,7 +10,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { OperatorError } from '../../utils/OperatorError.js';
 import { withShortPath } from '../../utils/shortPath.js';
 
-const TRIES = 10;
+const LOOKS = 10;
+const BETWEEN_LOOKS = 100;
 const NOBODY_THERE = ['ECONNREFUSED', 'ENOENT'];
 
 async function listen(address) {
@@ -28,18 +29,32 @@ const isAnswered = (file) =>
     (error) => !NOBODY_THERE.includes(error.code),
   );
 
-/** Each contender shows its own socket and then looks for others, so two can never both miss. */
+async function findRivals(folder, own) {
+  const rivals = [];
+  for (const file of (await readdir(folder)).map((name) => path.join(folder, name))) {
+    if (!(await isAnswered(file))) await rm(file, { force: true });
+    else if (file !== own) rivals.push(file);
+  }
+  return rivals;
+}
+
+/**
+ * Each contender shows its own socket and then looks for others, so two can never both miss. Of
+ * those that start together, the first by name stays while the rest withdraw.
+ */
 async function trySocket(folder) {
   const own = path.join(folder, randomBytes(6).toString('hex'));
   const close = await withShortPath(own, listen);
   const unlock = () => close().then(() => rm(own, { force: true }));
-  let alone = true;
-  for (const file of (await readdir(folder)).map((name) => path.join(folder, name))) {
-    if (!(await isAnswered(file))) await rm(file, { force: true });
-    else if (file !== own) alone = false;
+  for (let looks = 0; looks < LOOKS; looks += 1) {
+    const rivals = await findRivals(folder, own);
+    // A rival that looked just before this socket listened has removed it as a dead one.
+    if (rivals.length === 0 && (await isAnswered(own))) return unlock;
+    if (rivals.some((rival) => rival < own)) break;
+    await pause(BETWEEN_LOOKS);
   }
-  // A rival that looked just before this socket listened has removed it as a dead one.
-  return alone && (await isAnswered(own)) ? unlock : unlock().then(() => null);
+  await unlock();
+  return null;
 }
 
 /** Windows has named pipes instead, and lets one process at a time have a name. */
@@ -50,20 +65,17 @@ async function tryPipe(folder) {
   );
 }
 
-/** Returns a function that unlocks. The tries let one of two simultaneous starters through. */
+/** Returns a function that unlocks. */
 export async function lockDataFolder({ DATA_DIR }) {
   const folder = path.join(DATA_DIR, 'lock');
   await mkdir(folder, { recursive: true, mode: 0o700 });
   const tryLock = process.platform === 'win32' ? tryPipe : trySocket;
-  for (let tries = 0; tries < TRIES; tries += 1) {
-    const unlock = await tryLock(folder).catch(({ code }) => {
-      throw new OperatorError(
-        `Cannot lock ${folder} (${code}). DATA_DIR must be writable and on a local disk.`,
-      );
-    });
-    if (unlock) return unlock;
-    await pause(randomInt(50, 150));
-  }
+  const unlock = await tryLock(folder).catch(({ code }) => {
+    throw new OperatorError(
+      `Cannot lock ${folder} (${code}). DATA_DIR must be writable and on a local disk.`,
+    );
+  });
+  if (unlock) return unlock;
   throw new OperatorError(
     `Another process is using the embedded database in ${DATA_DIR}. Stop it, choose another ` +
       'DATA_DIR, or set DATABASE_URL to run several servers.',
