@@ -32,7 +32,7 @@ export async function signIn(server, options = {}) {
     post: (path, body) => call('POST', path, body),
     patch: (path, body) => call('PATCH', path, body),
     delete: (path) => call('DELETE', path),
-    connect: () => connectLive(server.url, driver.token),
+    connect: (to = server) => connectLive(to.url, driver.token),
 
     // These return the whole reply. `text` is a body, or a message such as { quickCode }.
     compose: (plate, text = { quickCode: 'lights_on' }, fields) =>

@@ -8,7 +8,13 @@ const READY = /^Open (\S+)\/app\/$/m;
 const INHERITED = ['PATH', 'HOME', 'TZ', 'TMPDIR', 'SystemRoot'];
 
 const running = new Set();
-process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
+const killAll = () => running.forEach((child) => child.kill('SIGKILL'));
+process.on('exit', killAll);
+// The test runner ends a file with SIGTERM, which fires no exit event.
+process.once('SIGTERM', () => {
+  killAll();
+  if (process.listenerCount('SIGTERM') === 0) process.kill(process.pid, 'SIGTERM');
+});
 
 /**
  * Launches the real command with only the settings in `env`, and does not wait for it. `ready`

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
+import { alerted } from './drivers.js';
+import { ok } from './http.js';
+import { eventually } from './waiting.js';
+
+const WRITERS = 8;
+const MOST_MESSAGES_EACH = 5000;
+
+// Both ways give the message, or { error }, or reject when the connection breaks.
+const byHttp =
+  ({ holder, conversation }) =>
+  async (input) => {
+    const { status, body } = await holder.send(conversation, input);
+    return status === 201 ? body : { error: body };
+  };
+
+function byLive({ holder, conversation }) {
+  let live;
+  return async (input) => {
+    if (!live?.socket.connected) live = await holder.connect();
+    const answer = await live.call('send', { conversationId: conversation.id, ...input });
+    return answer.message ?? answer;
+  };
+}
+
+async function wholeThread(driver, { id }) {
+  const messages = [];
+  for (let cursor = ''; cursor !== null;) {
+    const query = new URLSearchParams({ limit: 100, ...(cursor && { cursor }) });
+    const page = await ok(driver.get(`/conversations/${id}/messages?${query}`));
+    messages.push(...page.items);
+    cursor = page.next;
+  }
+  return messages.reverse();
+}
+
+const identify = ({ id, createdAt }) => `${createdAt} ${id}`;
+
+/**
+ * Drivers who each write without pause, half by HTTP and half live. Like the app's outbox, each
+ * repeats a message under the same client id until it is acknowledged, and only then sends the next.
+ */
+export async function startTraffic(t, site) {
+  const writers = await Promise.all(Array.from({ length: WRITERS }, () => alerted(site)));
+  const refusals = new Set();
+  let state = 'running';
+  t.after(() => (state = 'abandoned'));
+
+  async function write(writer, number) {
+    const send = (number % 2 ? byLive : byHttp)(writer);
+    writer.acknowledged = [];
+    while (state === 'running' && writer.acknowledged.length < MOST_MESSAGES_EACH) {
+      const input = { clientId: randomUUID(), body: 'On my way' };
+      while (state !== 'abandoned') {
+        const answer = await send(input).catch((error) => ({ error: error.data }));
+        if (answer.id) {
+          writer.acknowledged.push(answer);
+          break;
+        }
+        if (answer.error) refusals.add(answer.error.code);
+        await pause(20);
+      }
+    }
+  }
+  const writing = Promise.all(writers.map(write));
+
+  async function end(how) {
+    state = how;
+    await writing;
+  }
+  return {
+    writers,
+    refusals,
+    /** Waits until every writer has had five more messages acknowledged. */
+    progress() {
+      const goals = writers.map((writer) => writer.acknowledged.length + 5);
+      const reached = (writer, index) => writer.acknowledged.length >= goals[index];
+      return eventually(() => writers.every(reached), 'every writer to get on');
+    },
+    /** Stops once each has its current message acknowledged. */
+    finish: () => end('finishing'),
+    /** Stops with no more tries. */
+    abandon: () => end('abandoned'),
+    /** Each recipient has exactly the acknowledged messages, in the order they were sent. */
+    async verify() {
+      for (const { sender, conversation, acknowledged } of writers) {
+        const received = (await wholeThread(sender, conversation)).filter(({ mine }) => !mine);
+        assert.deepEqual(received.map(identify), acknowledged.map(identify));
+      }
+      assert.deepEqual(
+        [...refusals].filter((code) => code !== 'unavailable'),
+        [],
+      );
+    },
+  };
+}
