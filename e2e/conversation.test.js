@@ -12,7 +12,7 @@ import {
   storedTexts,
   untilLive,
 } from './support/messaging.js';
-import { button, eventually, field, openTab, see, seeNo, tap } from './support/screen.js';
+import { button, eventually, field, see, seeNo, tap } from './support/screen.js';
 import { setUpWorld } from './support/world.js';
 
 const world = setUpWorld({ LIMIT_MESSAGES_PER_MINUTE: '100', LIMIT_UNANSWERED_MESSAGES: '3' });
@@ -168,6 +168,16 @@ test('when a car is sold, each side is told why the conversation is closed', asy
   await b.getByRole('radio', { name: 'Thanks' }).click();
   await tap(b, 'Send');
   await seeBubbles(b, ['You: Thanks · Pending']);
+});
+
+test('when support releases a claim, only its holder is told that', async () => {
+  const { holder, sender, route } = await startConversation(world);
+  await world.support('claims', 'release', holder.plate, '--country', 'GB');
+  await see(await world.phone(holder, { route }), 'Support released your claim on this plate.');
+  await see(
+    await world.phone(sender, { route }),
+    'The other driver no longer has this car on the app.',
+  );
 });
 
 test('a pending message that can no longer arrive says "Not delivered"', async () => {

@@ -1,6 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+// The form then focuses the first faulty input. A faulty choice may lie under the keyboard.
+const revealMistakes = () => Keyboard.dismiss();
 
 /**
  * A form checked by a schema whose messages are error codes. `submit(save)` gives a press handler
@@ -27,7 +31,7 @@ export function useZodForm(schema, defaultValues) {
     if (busy.current) return;
     busy.current = true;
     await form
-      .handleSubmit(showingFailure(save))()
+      .handleSubmit(showingFailure(save), revealMistakes)()
       .finally(() => (busy.current = false));
   };
 

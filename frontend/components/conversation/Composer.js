@@ -48,13 +48,13 @@ export function Composer({ conversation, thread, ref }) {
 
   return (
     <View>
-      {text === '' && (
+      <View style={text !== '' && styles.hidden}>
         <QuickReplyBar
           conversation={conversation}
           answered={Boolean(thread.newestReply)}
           onSend={(content) => send(conversation, content).catch(toast.showError)}
         />
-      )}
+      </View>
       <View style={styles.bar}>
         <FieldError code={error} />
         <View style={styles.line}>
@@ -86,6 +86,8 @@ export function Composer({ conversation, thread, ref }) {
 }
 
 const styles = StyleSheet.create({
+  // Hidden rather than removed, since building it again would delay the bubble after Send.
+  hidden: { display: 'none' },
   bar: { gap: 6, paddingHorizontal: space.gutter, paddingBottom: space.row, paddingTop: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   input: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
@@ -18,7 +19,13 @@ function useLimitEnd(refusal) {
   return t('limit.until', { day: formatDay(refusal.retryAt), time: formatTime(refusal.retryAt) });
 }
 
-export function MessageRow({ row: { message, startsDay, follows }, expired, onEdit }) {
+export const MessageRow = memo(function MessageRow({
+  message,
+  startsDay,
+  follows,
+  expired,
+  onEdit,
+}) {
   const { t } = useTranslation('messages');
   const { entry } = message;
   const limitEnd = useLimitEnd(entry?.refusal);
@@ -43,7 +50,7 @@ export function MessageRow({ row: { message, startsDay, follows }, expired, onEd
       </WaitingRow>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   close: { paddingTop: 3 },

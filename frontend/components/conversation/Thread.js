@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, QueryState, shadow, size, space } from '../kit';
@@ -20,6 +20,7 @@ export function Thread({ thread, expired, onEdit }) {
   const { rows, loaded, query, hasOlder, olderFailed, loadOlder } = thread;
   const list = useRef(null);
   const [away, setAway] = useState(false);
+  const [atTop, setAtTop] = useState(false);
   const toEnd = () => list.current?.scrollToEnd({ animated: false });
 
   const last = rows.at(-1);
@@ -28,7 +29,13 @@ export function Thread({ thread, expired, onEdit }) {
     if (justWritten) toEnd();
   }, [justWritten]);
 
+  // Someone who scrolled to the top without signal is there already when older pages can be had.
+  const loadIfAtTop = useEffectEvent(() => atTop && away && loadOlder());
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- effect events are not dependencies
+  useEffect(() => void loadIfAtTop(), [hasOlder]);
+
   function track({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    setAtTop(contentOffset.y < NEAR_END_PX);
     setAway(contentSize.height - layoutMeasurement.height - contentOffset.y > NEAR_END_PX);
   }
 
@@ -48,7 +55,9 @@ export function Thread({ thread, expired, onEdit }) {
         testID="thread"
         data={rows}
         keyExtractor={idOf}
-        renderItem={({ item }) => <MessageRow row={item} expired={expired} onEdit={onEdit} />}
+        renderItem={({ item }) => (
+          <MessageRow {...item} expired={expired} onEdit={item.message.entry && onEdit} />
+        )}
         maintainVisibleContentPosition={CHAT_POSITION}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}
