@@ -8,6 +8,7 @@ import { CALLS_WAITING, createGate } from '../utils/gate.js';
 import { SECOND } from '../utils/time.js';
 import { CLIENT_EVENTS } from './events.js';
 import { cutOff, guardConnection } from './guard.js';
+import { parser } from './parser.js';
 
 const CONNECTIONS_PER_ACCOUNT = 20;
 const GOODBYE_PATIENCE = 2 * SECOND;
@@ -24,6 +25,7 @@ export function openChannel(ctx, httpServer) {
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
+    parser,
     maxHttpBufferSize: JSON_MAX_BYTES,
     connectTimeout: 10 * SECOND,
   });

@@ -1,4 +1,5 @@
 import { deliveryReceipt, liveMessage } from '@driver-messaging/common/schemas/messaging';
+import { z } from 'zod';
 import { markDelivered } from '../services/receipts.js';
 import { sendMessage } from '../services/sending.js';
 
@@ -6,13 +7,12 @@ import { sendMessage } from '../services/sending.js';
 export const CLIENT_EVENTS = new Map(
   Object.entries({
     send: {
-      schema: liveMessage,
-      handle: async (ctx, caller, input, socket) => ({
-        message: await sendMessage(ctx, caller, input, socket),
-      }),
+      schema: z.compile(liveMessage),
+      handle: (ctx, caller, input, socket) =>
+        sendMessage(ctx, caller, input, socket).then((message) => ({ message })),
     },
     delivered: {
-      schema: deliveryReceipt,
+      schema: z.compile(deliveryReceipt),
       handle: async (ctx, caller, input) => {
         await markDelivered(ctx, caller, input);
         return {};

@@ -1,9 +1,12 @@
+// Enough to spread the cost of a database trip, and few enough that the process has other calls to
+// work on meanwhile. Without this, all callers fall into step and it idles while they all wait.
+const WORTH_A_TRIP = 11;
 const MAX_BATCH_SIZE = 128;
 
 /**
  * Lets calls that arrive together share one run of `run(items)`, which returns a result for each.
- * Nothing waits for a batch to fill: a call leaves in the same turn of the event loop if a lane is
- * free. Items that share a key never run together, and keep their order.
+ * Nothing waits for a batch to fill: a call leaves in the same turn of the event loop if one of
+ * the `lanes` is free. Items that share a key never run together, and keep their order.
  */
 export function createBatcher({ run, keyOf, lanes }) {
   const running = new Set();
@@ -12,9 +15,10 @@ export function createBatcher({ run, keyOf, lanes }) {
   let scheduled = false;
 
   function takeBatch() {
+    const size = Math.min(Math.max(waiting.length / lanes, WORTH_A_TRIP), MAX_BATCH_SIZE);
     const batch = [];
     waiting = waiting.filter((call) => {
-      if (batch.length === MAX_BATCH_SIZE || running.has(call.key)) return true;
+      if (batch.length >= size || running.has(call.key)) return true;
       running.add(call.key);
       batch.push(call);
       return false;
@@ -23,11 +27,10 @@ export function createBatcher({ run, keyOf, lanes }) {
   }
 
   async function dispatch() {
-    scheduled = false;
-    const batch = takeBatch();
+    const batch = freeLanes > 0 ? takeBatch() : [];
     if (batch.length === 0) return;
     freeLanes -= 1;
-    if (batch.length === MAX_BATCH_SIZE) schedule();
+    schedule();
     try {
       const results = await run(batch.map((call) => call.item));
       batch.forEach((call, index) => call.resolve(results[index]));
@@ -42,12 +45,16 @@ export function createBatcher({ run, keyOf, lanes }) {
   function schedule() {
     if (scheduled || freeLanes === 0 || waiting.length === 0) return;
     scheduled = true;
-    setImmediate(dispatch);
+    setImmediate(() => {
+      scheduled = false;
+      dispatch();
+    });
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       waiting.push({ item, key: keyOf(item), resolve, reject });
-      schedule();
+      if (lanes > 1 && waiting.length >= WORTH_A_TRIP) dispatch();
+      else schedule();
     });
 }

@@ -46,3 +46,11 @@ test('a failed run fails its own calls and no later one', async () => {
     ['rejected', 'rejected', 'fulfilled'],
   );
 });
+
+test('a burst is spread over the lanes and loses nothing', async () => {
+  const { batches, submit } = recordingBatcher();
+  const items = [...'abcdefghijklmnopqrstuvwxyz0123456789'];
+  assert.deepEqual(await Promise.all(items.map(submit)), [...items.join('').toUpperCase()]);
+  assert.ok(batches.length > 1);
+  assert.deepEqual(batches.flat(), items);
+});

@@ -62,5 +62,5 @@ export async function openPostgres(settings, log) {
     }
   }
 
-  return { adapter: postgresAdapter(pool), sql, withConnection, lanes: 3, close: () => pool.end() };
+  return { adapter: postgresAdapter(pool), sql, withConnection, lanes: 2, close: () => pool.end() };
 }
