@@ -40,8 +40,7 @@ export const packages = step({
     const npm = process.env.npm_execpath ? [process.execPath, process.env.npm_execpath] : ['npm'];
     // `npm ci` starts by deleting every package, which a small change to the lock file does not need.
     const install = existsSync(path.join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
-    const flags = ['--ignore-scripts', '--include=dev', '--global=false', '--prefix', ROOT];
-    return run(npm[0], [...npm.slice(1), ...install, ...flags]);
+    return run(npm[0], [...npm.slice(1), ...install, '--ignore-scripts', '--include=dev']);
   },
 });
 
