@@ -1,6 +1,7 @@
 import { PAGE_MAX_ITEMS } from '@driver-messaging/common/limits';
 import { create, isAxiosError } from 'axios';
 import { ApiError } from './apiError';
+import { i18n } from './i18n';
 import { serverUrl } from './serverUrl';
 import { currentSession, readSession, reviseSession } from './session';
 
@@ -17,7 +18,11 @@ function toApiError(error) {
 
 function createClient() {
   const client = create({ timeout: TIMEOUT_MS });
-  client.interceptors.request.use((config) => ({ ...config, baseURL: serverUrl() }));
+  client.interceptors.request.use((config) => {
+    // The server writes its mail in this language, and Android names none by itself.
+    config.headers.set('Accept-Language', i18n.resolvedLanguage);
+    return { ...config, baseURL: serverUrl() };
+  });
   client.interceptors.response.use(
     (response) => response.data,
     (error) => Promise.reject(Object.assign(toApiError(error), { request: error.config })),
