@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Layer } from './Layer';
+import { SinglePressable } from './Tappable';
 import { colors } from './tokens';
 
 /** Dims the app behind a sheet or a dialog. A tap outside closes it. */
@@ -10,7 +11,12 @@ export function Backdrop({ label, onClose, style, children }) {
   return (
     <Layer label={label} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        <SinglePressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
         {children}
       </KeyboardAvoidingView>
     </Layer>

@@ -1,10 +1,16 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { isSecondTap } from '../../utils/isSecondTap';
 import { opacity, size } from './tokens';
+
+/** A double tap counts once: its second half would undo the first, or press what that has opened. */
+export const SinglePressable = ({ onPress, ...props }) => (
+  <Pressable onPress={(event) => isSecondTap(event) || onPress(event)} {...props} />
+);
 
 /** The base of everything that can be tapped: big enough for a thumb, and it shows the press. */
 export function Tappable({ style, disabled, role = 'button', ...props }) {
   return (
-    <Pressable
+    <SinglePressable
       role={role}
       disabled={disabled}
       style={({ pressed }) => [
@@ -19,7 +25,7 @@ export function Tappable({ style, disabled, role = 'button', ...props }) {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, minWidth: size.target },
+  target: { minHeight: size.target, minWidth: size.target, userSelect: 'none' },
   pressed: { opacity: opacity.pressed },
   disabled: { opacity: opacity.disabled },
 });
