@@ -109,7 +109,7 @@ test('check 6: the 11th conversation of a day gets "Slow down", and nothing is s
   await sendAlert(page, newPlate());
   await see(page, 'Slow down — try again later');
   await see(page, /^You can send again: (Today|Tomorrow), \d+:\d\d\.$/);
-  await seeBubbles(page, ['You: Your lights are on']);
+  await seeBubbles(page, ['You: Your lights are on · Not sent']);
   assert.equal((await sender.api('GET', '/conversations')).items.length, 10);
 
   await tap(page, 'Discard');

@@ -48,7 +48,7 @@ test('Compose sends a tile and a text to the chosen country, from the chosen car
   await tap(page, 'Country: United Kingdom');
   await page.getByRole('radio', { name: 'France' }).click();
   await see(page, `To ${holder.plate} · France`);
-  await page.getByRole('radio', { name: "You're blocking me in" }).click();
+  await page.getByRole('radio', { name: "You're blocking me in" }).dblclick();
   await field(page, 'Add a few words (optional)').fill('<b>hi</b>');
   await tap(page, 'Change car');
   await page.getByRole('radio', { name: second.plate }).click();
@@ -82,9 +82,15 @@ test('a phone number is stopped while typing, also when it is split, and the dra
 
 test('a refused message stays on its bubble until the writer acts', async () => {
   const { holder, sender, conversation, route } = await startConversation(world);
-  const page = await world.phone(sender, { route });
-  for (const words of ['one', 'two', 'too many']) await say(page, words);
+  for (const body of ['one', 'two']) await sender.reply(conversation, { body });
+  const page = await world.phone(sender, { route: '/compose' });
+  await field(page, 'Number plate').fill(holder.plate);
+  await field(page, 'Or write your own').fill('too many');
+  await tap(page, 'Send');
   await see(page, 'Slow down — try again later');
+  await see(page, /· Not sent$/);
+  // Under any other address, a reply would raise a toast over its own conversation.
+  await page.waitForURL(`**${route}`);
   await see(page, 'You can write again once they reply.');
   await holder.reply(conversation, { quickCode: 'thanks' });
   await page.reload();
@@ -143,15 +149,25 @@ test('"Report and block" does both, and Settings undoes the block', async () => 
 test('a deleted conversation comes back with only its new messages', async () => {
   const { holder, sender, conversation } = await startConversation(world);
   const page = await world.phone(holder);
-  await inboxRow(page, 'Unregistered driver').click();
-  await tap(page, 'More options');
-  await tap(page, 'Delete conversation');
+  async function askToDelete() {
+    await inboxRow(page, 'Unregistered driver').click();
+    await tap(page, 'More options');
+    await tap(page, 'Delete conversation');
+    await see(page, 'Delete this conversation?');
+  }
+  await askToDelete();
+  await page.goBack();
+  await seeNo(page, 'Delete this conversation?');
+
+  await askToDelete();
   await tap(page, 'Delete');
   await see(page, 'No messages yet');
 
-  await sender.reply(conversation, { body: 'Me again' });
-  await inboxRow(page, 'Unregistered driver · Ben, 1 unread').click();
-  await seeBubbles(page, ['Them: Me again']);
+  await sender.reply(conversation, { body: 'Me\n\n\nagain' });
+  const row = inboxRow(page, 'Unregistered driver · Ben, 1 unread');
+  assert.match(await row.innerText(), /Me again/);
+  await row.click();
+  await seeBubbles(page, ['Them: Me\n\n\nagain']);
 });
 
 test('when a car is sold, each side is told why the conversation is closed', async () => {
@@ -172,8 +188,9 @@ test('when a car is sold, each side is told why the conversation is closed', asy
 
 test('when support releases a claim, only its holder is told that', async () => {
   const { holder, sender, route } = await startConversation(world);
+  const page = await world.phone(holder, { route });
   await world.support('claims', 'release', holder.plate, '--country', 'GB');
-  await see(await world.phone(holder, { route }), 'Support released your claim on this plate.');
+  await see(page, 'Support released your claim on this plate.');
   await see(
     await world.phone(sender, { route }),
     'The other driver no longer has this car on the app.',
@@ -228,6 +245,19 @@ test('deleting the account empties the phone, and the partner sees "Deleted driv
   await see(partner, 'Deleted driver');
   await see(partner, 'The other driver deleted their account.');
   await seeNo(partner, /Ada/);
+});
+
+test('the address that the app is opened at never changes while it starts', async () => {
+  const { holder, route } = await startConversation(world);
+  const page = await world.phone(holder);
+  const visited = new Set();
+  await see(page, 'Your lights are on');
+  page.on('framenavigated', (frame) => visited.add(new URL(frame.url()).pathname));
+  await page.go(route);
+  await field(page, 'Write a message').waitFor();
+  await page.go('/settings');
+  await see(page, holder.email);
+  assert.deepEqual([...visited], [`/app${route}`, '/app/settings']);
 });
 
 test('Messages explains what is missed while notifications are denied', async () => {

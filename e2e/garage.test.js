@@ -14,7 +14,7 @@ import {
   seePicture,
   seeStored,
 } from './support/garage.js';
-import { newPlate } from './support/messaging.js';
+import { newPlate, untilLive } from './support/messaging.js';
 import { button, eventually, field, openTab, see, seeNo, tap } from './support/screen.js';
 import { setUpWorld } from './support/world.js';
 
@@ -323,6 +323,18 @@ test('cancelling a renewal that had reached the server brings the old reminder b
   await see(page, 'Due');
   page.line.restore();
   await seeStored(driver, 'reminders', 'state', ['due']);
+});
+
+test('a car added on another phone shows on returning to the Garage', async () => {
+  const driver = await keeper(world);
+  const page = await world.phone(driver, { route: '/garage' });
+  await see(page, driver.plate);
+  await untilLive(page);
+  await openTab(page, 'Settings');
+  await see(page, driver.email);
+  await driver.api('POST', '/vehicles', { plate: newPlate(), country: 'GB', make: 'Saab' });
+  await openTab(page, 'Garage');
+  await see(page, 'Saab');
 });
 
 test('a write for a car deleted on another phone is shown with its reason', async () => {

@@ -163,15 +163,16 @@ test('an alert that waited over an hour is sent only when the writer agrees', as
   page.line.restore();
   await see(page, 'This waited over an hour. Do you still want to send it?');
   await say(page, 'fresh');
-  await seeBubbles(page, [ALERT, 'You: fresh · Sent', 'You: old news']);
+  await seeBubbles(page, [ALERT, 'You: fresh · Sent', 'You: old news · Not sent']);
 
   await tap(page, 'Send anyway');
   await seeBubbles(page, [ALERT, 'You: fresh · Sent', 'You: old news · Sent']);
   assert.deepEqual(await storedTexts(sender, conversation), ['lights_on', 'fresh', 'old news']);
 });
 
-test('what one account left unsent is never sent as the next account', async () => {
+test('a sign-out without signal ends the session later, and nothing is sent as the next account', async () => {
   const { page, sender, holder, conversation } = await senderInConversation();
+  const { refreshToken } = await page.evaluate(() => JSON.parse(localStorage.session));
   page.line.cut();
   await say(page, 'private');
   await tap(page, 'Back');
@@ -180,9 +181,12 @@ test('what one account left unsent is never sent as the next account', async () 
   await see(page, '1 message or change has not been sent yet. Signing out discards it.');
   await tap(page, 'Sign out');
   await see(page, 'Send code');
-  await page.waitForFunction(() => localStorage.length === 0);
+  await page.waitForFunction(() => Object.keys(localStorage).join() === 'signOuts');
 
   page.line.restore();
+  await page.reload();
+  await page.waitForFunction(() => localStorage.length === 0);
+  await assert.rejects(holder.api('POST', '/auth/refresh', { refreshToken }), /401/);
   const next = await world.driver();
   await signInThroughScreens(page, next.email);
   await see(page, 'No messages yet');

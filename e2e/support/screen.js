@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
 
 const OUTPUT = fileURLToPath(new URL('../output/', import.meta.url));
-const PATIENCE_MS = 45_000;
+export const PATIENCE_MS = 45_000;
 
 // Screens further back in the stack stay in the page, hidden.
 export const text = (page, words) =>

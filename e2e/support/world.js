@@ -1,18 +1,10 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { after, afterEach, before } from 'node:test';
 import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/lib/system.js';
 import { openLine } from './line.js';
+import { PATIENCE_MS } from './screen.js';
 import { startServer } from './server.js';
-
-const PATIENCE_MS = 45_000;
-
-const findChromium = () =>
-  process.env.CHROMIUM_PATH ||
-  process.env.PATH.split(path.delimiter)
-    .map((folder) => path.join(folder, 'chromium'))
-    .find(existsSync);
 
 /** Runs in the page. Keeps the notifications that it raises where a test can read and tap them. */
 function recordNotifications(permission) {

@@ -8,6 +8,7 @@ import { DialogProvider } from '../context/DialogContext';
 import { SessionProvider, useSession } from '../context/SessionContext';
 import { ToastProvider } from '../context/ToastContext';
 import { usePhoneLanguage } from '../hooks/usePhoneLanguage';
+import { useSignOutRetries } from '../hooks/useSignOutRetries';
 
 function Routes() {
   const session = useSession();
@@ -29,6 +30,7 @@ function Routes() {
 
 export default function RootLayout() {
   usePhoneLanguage();
+  useSignOutRetries();
   return (
     <GestureHandlerRootView style={styles.column}>
       <StatusBar style="dark" />

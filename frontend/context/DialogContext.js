@@ -1,4 +1,5 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { usePathname } from 'expo-router';
+import { createContext, use, useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { Dialog } from '../components/kit/Dialog';
 
 const DialogContext = createContext(null);
@@ -15,8 +16,14 @@ export function DialogProvider({ children }) {
 
   function answer(agreed) {
     setQuestion(null);
-    question.resolve(agreed);
+    question?.resolve(agreed);
   }
+
+  // A question belongs to its screen, which a browser's back button or a notification can replace.
+  const pathname = usePathname();
+  const withdraw = useEffectEvent(() => answer(false));
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- effect events are not dependencies
+  useEffect(() => withdraw(), [pathname]);
 
   return (
     <DialogContext value={confirm}>

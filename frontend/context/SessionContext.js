@@ -1,13 +1,19 @@
-import { createContext, use, useEffect, useSyncExternalStore } from 'react';
+import { createContext, use, useEffect, useState, useSyncExternalStore } from 'react';
 import { currentSession, onSessionChange, readSession } from '../services/session';
+import { workspaceOf } from '../services/workspace';
 
 const SessionContext = createContext(null);
 
 /** The session, or null when nobody is signed in. Its `country` is null until Profile setup. */
 export const useSession = () => use(SessionContext);
 
+// The router loses the address that it was opened at if a layout on the way to it is drawn late.
+const readPhone = () =>
+  readSession().then((session) => session && workspaceOf(session.accountId).ready);
+
 export function SessionProvider({ children }) {
   const session = useSyncExternalStore(onSessionChange, currentSession);
-  useEffect(() => void readSession(), []);
-  return session === undefined ? null : <SessionContext value={session}>{children}</SessionContext>;
+  const [read, setRead] = useState(false);
+  useEffect(() => void readPhone().then(() => setRead(true)), []);
+  return read ? <SessionContext value={session}>{children}</SessionContext> : null;
 }

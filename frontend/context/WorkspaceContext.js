@@ -1,6 +1,5 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { createContext, use, useState } from 'react';
-import { persistenceOptions } from '../services/cachePersistence';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { createContext, use, useEffect, useState } from 'react';
 import { workspaceOf } from '../services/workspace';
 
 const WorkspaceContext = createContext(null);
@@ -11,18 +10,12 @@ export const useWorkspace = () => use(WorkspaceContext);
 /** Draws nothing until the cache and the outbox have been read from the phone. */
 export function WorkspaceProvider({ accountId, children }) {
   const [workspace] = useState(() => workspaceOf(accountId));
-  const [persistOptions] = useState(() => persistenceOptions(workspace.storage));
-  const [ready, setReady] = useState(false);
-  const open = () => workspace.outbox.ready.finally(() => setReady(true));
+  const [ready, setReady] = useState(workspace.isReady);
+  useEffect(() => void workspace.ready.then(setReady), [workspace]);
 
   return (
-    <PersistQueryClientProvider
-      client={workspace.queryClient}
-      persistOptions={persistOptions}
-      onSuccess={open}
-      onError={open}
-    >
+    <QueryClientProvider client={workspace.queryClient}>
       <WorkspaceContext value={workspace}>{ready && children}</WorkspaceContext>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }

@@ -9,7 +9,7 @@ import { useOutboxEntries } from './useOutbox';
 
 /**
  * The conversation that a route names, and its messages in the outbox. The id 'new' names it by
- * address instead, and the route takes the real id once everything written has arrived.
+ * address instead, and the route takes the real id once nothing written is on its way.
  */
 export function useConversation({ id, plate, country, vehicleId, fromPlate }) {
   const navigation = useNavigation();
@@ -31,13 +31,13 @@ export function useConversation({ id, plate, country, vehicleId, fromPlate }) {
     return live ? { ...live, address } : unsentConversation(address);
   }, [byAddress, query.data, inbox.conversations, id, plate, country, vehicleId, fromPlate]);
 
-  const entries = useOutboxEntries();
+  const entries = useOutboxEntries(({ kind }) => kind === 'message');
   const waiting = useMemo(
     () => entries.filter((entry) => conversation && isMessageFor(conversation, entry)),
     [entries, conversation],
   );
 
-  const realId = byAddress && waiting.length === 0 ? conversation.id : null;
+  const realId = byAddress && waiting.every((entry) => entry.refusal) ? conversation.id : null;
   useEffect(() => {
     if (realId) navigation.replaceParams({ id: realId });
   }, [navigation, realId]);

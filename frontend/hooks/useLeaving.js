@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../context/DialogContext';
 import { useToast } from '../context/ToastContext';
 import { deleteAccount, fetchExport, signOut } from '../services/account';
-import { offerExport } from '../services/exportFile';
+import { shareCopy, writeCopy } from '../services/files';
 import { useOutbox } from './useOutbox';
+
+const EXPORT = { name: 'driver-messaging-export.json', mime: 'application/json' };
 
 /** Exporting, signing out and deleting the account. */
 export function useLeaving() {
@@ -13,7 +15,8 @@ export function useLeaving() {
   const toast = useToast();
   const outbox = useOutbox();
   const exporting = useMutation({
-    mutationFn: async () => offerExport(await fetchExport()),
+    mutationFn: async () => writeCopy(EXPORT.name, JSON.stringify(await fetchExport(), null, 2)),
+    onSuccess: (uri) => void shareCopy(uri, EXPORT).catch(toast.showError),
     onError: toast.showError,
   });
 

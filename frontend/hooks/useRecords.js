@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { adjustTotals, cachedRecords, recordsQuery } from '../services/garage/records';
-import { isRefused, withWaitingWrites, writesTo } from '../services/garage/waiting';
+import { isGarageWrite, isRefused, withWaitingWrites, writesTo } from '../services/garage/waiting';
 import { createWriter } from '../services/garage/writer';
 import { useOutbox, useOutboxEntries } from './useOutbox';
 
@@ -11,7 +11,7 @@ import { useOutbox, useOutboxEntries } from './useOutbox';
  */
 export function useRecords(resource, vehicleId) {
   const query = useInfiniteQuery(recordsQuery(resource, vehicleId));
-  const entries = useOutboxEntries();
+  const entries = useOutboxEntries(isGarageWrite);
   const { data } = query;
 
   const lists = useMemo(() => {

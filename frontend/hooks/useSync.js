@@ -1,12 +1,9 @@
-import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useWorkspace } from '../context/WorkspaceContext';
 import { refresh } from '../services/cache';
 import { isLive, onLive, openLiveChannel, reconnectLive } from '../services/live';
-
-// By default NetInfo polls a third party's address to see whether the internet is there.
-NetInfo.configure({ reachabilityShouldRun: () => false });
+import { onNetworkChange } from '../services/network';
 
 /** Keeps the live channel open, and after any gap sends what waits and fetches what was missed. */
 export function useSync() {
@@ -18,11 +15,7 @@ export function useSync() {
       refresh(queryClient);
     }
 
-    let network;
-    function followNetwork({ type, isConnected }) {
-      const previous = network;
-      network = `${type} ${isConnected}`;
-      if (!previous || previous === network) return;
+    function followNetwork() {
       reconnectLive();
       outbox.flush();
     }
@@ -34,7 +27,7 @@ export function useSync() {
     });
     const stops = [
       () => foreground.remove(),
-      NetInfo.addEventListener(followNetwork),
+      onNetworkChange(followNetwork),
       onLive('connect', catchUp),
       onLive('resync', catchUp),
       openLiveChannel(),

@@ -1,5 +1,6 @@
 import { api, bearer, publicApi } from './api';
 import { currentSession, forgetSession, reviseSession, saveSession } from './session';
+import { finishSignOuts, noteSignOut } from './signOuts';
 import { workspaceOf } from './workspace';
 
 const EXPORT_TIMEOUT_MS = 120_000;
@@ -48,11 +49,13 @@ async function leavePhone(storage) {
   await storage.erase();
 }
 
-/** The phone forgets the account at once, even when the server cannot be told. */
+/** The phone forgets the account at once, and the server is told as soon as it can be. */
 export async function signOut() {
   const { accountId, refreshToken } = currentSession();
-  await leavePhone(workspaceOf(accountId).storage);
-  await publicApi.post('/auth/sign-out', { refreshToken }).catch(() => {});
+  const { storage } = workspaceOf(accountId);
+  await noteSignOut(refreshToken);
+  await leavePhone(storage);
+  await finishSignOuts();
 }
 
 export async function deleteAccount() {

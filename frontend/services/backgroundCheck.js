@@ -2,6 +2,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { announceMissed } from './announcements';
 import { currentSession, readSession } from './session';
+import { finishSignOuts } from './signOuts';
 import { workspaceOf } from './workspace';
 
 const TASK = 'check-for-messages';
@@ -9,9 +10,11 @@ const SHORTEST_INTERVAL_MINUTES = 15;
 
 TaskManager.defineTask(TASK, async () => {
   try {
+    await finishSignOuts();
     const session = currentSession() ?? (await readSession());
     if (session) {
-      const { outbox, storage } = workspaceOf(session.accountId);
+      const { ready, outbox, storage } = workspaceOf(session.accountId);
+      await ready;
       await outbox.flush();
       await announceMissed(storage);
     }

@@ -1,4 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from '@tanstack/react-query-persist-client';
 import { keepRecentMessages } from './messagingCache';
 
 const WRITE_EVERY_MS = 250;
@@ -14,8 +18,7 @@ function prepare(client) {
   return { ...client, clientState: { ...client.clientState, queries } };
 }
 
-/** Keeps every query on the phone, except those with `meta: { persist: false }`. */
-export const persistenceOptions = (storage) => ({
+const persistenceOptions = (storage) => ({
   maxAge: Infinity,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ state, meta }) =>
@@ -30,3 +33,9 @@ export const persistenceOptions = (storage) => ({
     throttleTime: WRITE_EVERY_MS,
   }),
 });
+
+/** Reads the stored queries, then stores every change, except with `meta: { persist: false }`. */
+export function keepOnPhone(queryClient, storage) {
+  const options = { queryClient, ...persistenceOptions(storage) };
+  return persistQueryClientRestore(options).finally(() => persistQueryClientSubscribe(options));
+}

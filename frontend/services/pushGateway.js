@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { i18n } from './i18n';
+import { ensureChannel } from './notificationChannel';
 import { pushFeed } from './pushFeed';
 
 const CHANNEL = 'messages';
@@ -20,12 +20,7 @@ export const pushGateway = {
 
   /** A later notification with the same `id` replaces the earlier one. */
   async show({ id, title, body, url }) {
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL, {
-        name: i18n.t('tabs.messages'),
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
+    await ensureChannel(CHANNEL, i18n.t('tabs.messages'), Notifications.AndroidImportance.HIGH);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { url } },

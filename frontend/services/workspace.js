@@ -1,6 +1,7 @@
 import { createAccountStorage } from './accountStorage';
 import { createQueryClient } from './cache';
-import { eraseExport } from './exportFile';
+import { keepOnPhone } from './cachePersistence';
+import { eraseCopies } from './files';
 import { OUTBOX_PREFIX } from './outbox/entries';
 import { kinds } from './outbox/kinds';
 import { createOutbox } from './outbox/outbox';
@@ -9,13 +10,19 @@ import { currentSession, onSessionChange } from './session';
 
 let open = null;
 
-/** What the phone holds for an account. The screens and the background check share it. */
+/**
+ * What the phone holds for an account, which the screens and the background check share. It is
+ * `ready` once the cache and the outbox have been read.
+ */
 export function workspaceOf(accountId) {
   if (!open) {
     const storage = createAccountStorage(accountId);
     const queryClient = createQueryClient();
     const outbox = createOutbox({ storage, kinds, context: { queryClient } });
-    open = { accountId, storage, queryClient, outbox };
+    const workspace = { accountId, storage, queryClient, outbox, isReady: false };
+    const reading = Promise.allSettled([keepOnPhone(queryClient, storage), outbox.ready]);
+    workspace.ready = reading.then(() => (workspace.isReady = true));
+    open = workspace;
   }
   return open;
 }
@@ -28,5 +35,5 @@ onSessionChange(() => {
   open.storage.erase({ except: OUTBOX_PREFIX });
   open = null;
   pushGateway.clear();
-  eraseExport();
+  eraseCopies();
 });

@@ -20,8 +20,8 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-file-system', () => {
   class Entry {
-    constructor(parent, name) {
-      this.uri = name ? `${parent.uri}/${name}` : parent;
+    constructor(parent, ...names) {
+      this.uri = [parent.uri ?? parent, ...names].join('/');
     }
     size = 2048;
     contents = () => [...mockDisk.keys()].filter((uri) => uri.startsWith(this.uri));
@@ -29,6 +29,7 @@ jest.mock('expo-file-system', () => {
       return this.contents().length > 0;
     }
     create() {}
+    write = (text) => mockDisk.set(this.uri, text);
     delete = () => this.contents().forEach((uri) => mockDisk.delete(uri));
     static async downloadFileAsync(url, { uri }) {
       mockDisk.set(uri, (await require('axios').get(url)).data);
@@ -38,6 +39,8 @@ jest.mock('expo-file-system', () => {
 });
 
 const CONTENT = '%PDF-1.7 policy';
+
+beforeEach(() => void shareAsync.mockReset().mockResolvedValue());
 
 async function openDocumentsTab() {
   const account = await driver({ plate: newPlate() });
@@ -65,10 +68,10 @@ async function openDocumentsTab() {
   await tap('Documents', 'tab');
 }
 
-test('with the camera denied, a file can still be picked', async () => {
-  getDocumentAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///cache/1.pdf', name: 'Invoice.pdf' }],
-  });
+test('with the camera denied, a file can still be picked, and no copy outlives the form', async () => {
+  const uri = 'file:///cache/DocumentPicker/1.pdf';
+  mockDisk.set(uri, CONTENT);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'Invoice.pdf' }] });
   await openDocumentsTab();
   await tap('Add document');
   await tap('Camera');
@@ -77,6 +80,28 @@ test('with the camera denied, a file can still be picked', async () => {
   await tap('Files');
   await see('Invoice.pdf');
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Invoice');
+  expect(mockDisk.has(uri)).toBe(true);
+  await tap('Back');
+  await tap('Discard');
+  await waitFor(() => expect(mockDisk.size).toBe(0));
+});
+
+test('an export can be repeated though its share sheet never answers, and goes at sign-out', async () => {
+  shareAsync.mockReturnValue(new Promise(() => {}));
+  const account = await driver();
+  signedInAs(account);
+  launch();
+  await tap('Settings', 'tab');
+  for (const times of [1, 2]) {
+    await tap(/^Export my data/);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times));
+  }
+  expect(mockDisk.get(shareAsync.mock.lastCall[0])).toContain(account.email);
+
+  await tap('Sign out');
+  await see('Sign out?');
+  await tap('Sign out');
+  await waitFor(() => expect(mockDisk.size).toBe(0));
 });
 
 test('the PDF library loads only to show a PDF outside Expo Go, and no copy outlives the Viewer', async () => {

@@ -63,7 +63,7 @@ test('a newcomer signs in, alerts a driver, reads the reply and signs out', asyn
   await tap('Sign out');
   await see('Send code');
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
-  expect(system.keychain.size).toBe(0);
+  await waitFor(() => expect(system.keychain.size).toBe(0));
   expect(callsTo('clear')).not.toEqual([]);
 });
 

@@ -23,6 +23,4 @@ export const formatSize = (bytes) =>
     ? i18n.t('garage:documents.kilobytes', { size: formatNumber(Math.ceil(bytes / KB)) })
     : i18n.t('garage:documents.megabytes', { size: formatNumber(bytes / KB / KB, 1) });
 
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
-
 export const vehicleName = ({ make, model }) => [make, model].filter(Boolean).join(' ');

@@ -1,4 +1,5 @@
-import { formatDate, joinParts } from './garageFormat';
+import { formatDate } from './garageFormat';
+import { joinParts } from './wording';
 
 export const reminderName = ({ type, title }, t) => title || t(`garage:reminders.types.${type}`);
 

@@ -8,12 +8,13 @@ import { useSync } from '../../hooks/useSync';
 
 export const unstable_settings = { anchor: '(tabs)' };
 
-function SignedIn() {
+/** The work that belongs to no screen. It stands beside them, so that it never redraws them. */
+function Upkeep() {
   useSync();
   useLiveMessages();
   useMessageAlerts();
   useGarageUpkeep();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return null;
 }
 
 export default function AccountLayout() {
@@ -21,7 +22,8 @@ export default function AccountLayout() {
   if (!accountId) return null;
   return (
     <WorkspaceProvider key={accountId} accountId={accountId}>
-      <SignedIn />
+      <Stack screenOptions={{ headerShown: false }} />
+      <Upkeep />
     </WorkspaceProvider>
   );
 }

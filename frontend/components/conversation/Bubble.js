@@ -5,18 +5,26 @@ import { joinParts, messageText } from '../../utils/wording';
 import { colors, Icon, radius, space, Text, tones } from '../kit';
 import { QUICK_REPLY_ICONS } from '../messages/quickReplyIcons';
 
+const FAILED = { icon: 'alert-circle-outline', color: tones.danger.fill };
 const MARKS = {
+  sending: { icon: 'progress-clock', color: colors.strongBorder },
   queued: { icon: 'clock-outline', color: colors.strongBorder },
   sent: { icon: 'check', color: colors.strongBorder },
   delivered: { icon: 'check-all', color: colors.strongBorder },
   read: { icon: 'check-all', color: tones.success.fill },
-  expired: { icon: 'alert-circle-outline', color: tones.danger.fill },
+  expired: FAILED,
+  refused: FAILED,
 };
+
+function statusOf({ entry, status }, expired) {
+  if (entry) return entry.status;
+  return expired && status === 'queued' ? 'expired' : status;
+}
 
 export function Bubble({ message, expired }) {
   const { t } = useTranslation('messages');
   const { mine, quickCode, createdAt } = message;
-  const status = mine && (expired && message.status === 'queued' ? 'expired' : message.status);
+  const status = mine && statusOf(message, expired);
   const mark = MARKS[status];
   const ink = mine ? colors.onInk : colors.ink;
   const text = messageText(message);

@@ -49,11 +49,7 @@ export function Composer({ conversation, thread, ref }) {
   return (
     <View>
       <View style={text !== '' && styles.hidden}>
-        <QuickReplyBar
-          conversation={conversation}
-          answered={Boolean(thread.newestReply)}
-          onSend={(content) => send(conversation, content).catch(toast.showError)}
-        />
+        <QuickReplyBar conversation={conversation} answered={Boolean(thread.newestReply)} />
       </View>
       <View style={styles.bar}>
         <FieldError code={error} />

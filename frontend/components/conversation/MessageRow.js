@@ -39,7 +39,8 @@ export const MessageRow = memo(function MessageRow({
       )}
       <WaitingRow
         alignEnd
-        entry={entry}
+        // The bubble itself says "Sending", so that the thread does not jump once it is sent.
+        entry={entry?.status === 'sending' ? undefined : entry}
         detail={limitEnd}
         retryLabel={entry?.refusal?.code === 'waited_too_long' ? t('sendAnyway') : undefined}
         extraAction={

@@ -1,11 +1,11 @@
 import { ALERT_CODES, ANSWER_CODES } from '@driver-messaging/common/quickReplies';
-import { useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToast } from '../../context/ToastContext';
+import { useSendMessage } from '../../hooks/useSendMessage';
 import { messageText } from '../../utils/wording';
 import { Chip, ChipStrip } from '../kit';
 import { QUICK_REPLY_ICONS } from '../messages/quickReplyIcons';
-
-const DOUBLE_TAP_MS = 700;
 
 function codesFor({ startedByMe }, answered) {
   if (!startedByMe) return [...ANSWER_CODES, ...ALERT_CODES];
@@ -13,16 +13,10 @@ function codesFor({ startedByMe }, answered) {
 }
 
 /** One tap sends. What this side of the conversation most likely wants to say comes first. */
-export function QuickReplyBar({ conversation, answered, onSend }) {
+export const QuickReplyBar = memo(function QuickReplyBar({ conversation, answered }) {
   const { t } = useTranslation('messages');
-  const lastTap = useRef({});
-
-  function tap(quickCode) {
-    const previous = lastTap.current;
-    lastTap.current = { quickCode, at: Date.now() };
-    if (previous.quickCode === quickCode && Date.now() - previous.at < DOUBLE_TAP_MS) return;
-    onSend({ quickCode });
-  }
+  const toast = useToast();
+  const send = useSendMessage();
 
   return (
     <ChipStrip role="toolbar" aria-label={t('compose.quickReplies')}>
@@ -31,9 +25,9 @@ export function QuickReplyBar({ conversation, answered, onSend }) {
           key={quickCode}
           icon={QUICK_REPLY_ICONS[quickCode]}
           label={messageText({ quickCode })}
-          onPress={() => tap(quickCode)}
+          onPress={() => send(conversation, { quickCode }).catch(toast.showError)}
         />
       ))}
     </ChipStrip>
   );
-}
+});

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDocumentAddress, useDocuments } from '../../hooks/useDocuments';
-import { formatSize, joinParts } from '../../utils/garageFormat';
+import { formatSize } from '../../utils/garageFormat';
+import { joinParts } from '../../utils/wording';
 import { TabList } from '../garage/TabList';
 import { Card, space, Text } from '../kit';
 import { Thumbnail } from './Thumbnail';
@@ -17,7 +18,10 @@ function Tile({ document }) {
   const { t } = useTranslation('garage');
   const { id, vehicleId, title, type, mime, sizeBytes } = document;
   return (
-    <Card style={styles.tile} onPress={() => router.push(`/vehicle/${vehicleId}/document/${id}`)}>
+    <Card
+      style={styles.tile}
+      onPress={() => router.navigate(`/vehicle/${vehicleId}/document/${id}`)}
+    >
       {mime === PDF_MIME ? (
         <Thumbnail isPdf style={styles.picture} />
       ) : (
@@ -47,7 +51,7 @@ export function DocumentsTab({ vehicle }) {
       ItemSeparatorComponent={null}
       contentContainerStyle={styles.grid}
       renderItem={({ item }) => <Tile document={item} />}
-      onAdd={() => router.push(`/vehicle/${vehicle.id}/upload`)}
+      onAdd={() => router.navigate(`/vehicle/${vehicle.id}/upload`)}
     />
   );
 }

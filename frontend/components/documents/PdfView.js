@@ -1,13 +1,13 @@
 import { isRunningInExpoGo } from 'expo';
 import { useDocumentAddress } from '../../hooks/useDocuments';
-import { downloadCopy } from '../../services/garage/documentFiles';
+import { copyDocument } from '../../services/garage/documents';
 import { layout } from '../garage/layout';
 import { QueryState } from '../kit';
 import { NoPreview } from './NoPreview';
 
 function Pages({ document, onError }) {
   // Given a link, the library would download it into a cache that nothing clears.
-  const copy = useDocumentAddress(document, downloadCopy);
+  const copy = useDocumentAddress(document, copyDocument);
   if (!copy.data) return <QueryState query={copy} />;
   // Loaded here and not at the top, since it fails on import where its native half is missing.
   const Pdf = require('react-native-pdf').default;

@@ -1,10 +1,11 @@
 import { DOCUMENT_TYPES } from '@driver-messaging/common/documents';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUpload } from '../../hooks/useDocuments';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useZodForm } from '../../hooks/useZodForm';
+import { eraseCopies } from '../../services/files';
 import { documentForm } from '../../utils/garageForms';
 import { goBack } from '../../utils/navigation';
 import { optionsOf } from '../garage/options';
@@ -35,6 +36,8 @@ export function UploadScreen({ vehicle }) {
   const [suggested, setSuggested] = useState('');
   const uploading = progress !== null;
   const percent = Math.round(progress * 100);
+
+  useEffect(() => eraseCopies, []);
 
   function takeFile({ name }) {
     form.trigger('file');

@@ -1,5 +1,5 @@
 import { dateOf } from '@driver-messaging/common/dates';
-import { PDF_MIME } from '@driver-messaging/common/documents';
+import { documentFileName, PDF_MIME } from '@driver-messaging/common/documents';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -8,12 +8,14 @@ import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
 import { useToast } from '../../context/ToastContext';
 import { useDeleteDocument, useDocuments } from '../../hooks/useDocuments';
-import { downloadCopy, removeCopies, shareCopy } from '../../services/garage/documentFiles';
-import { getDocumentLink } from '../../services/garage/documents';
-import { formatDate, formatSize, joinParts } from '../../utils/garageFormat';
+import { eraseCopies, shareCopy } from '../../services/files';
+import { copyDocument, getDocumentLink } from '../../services/garage/documents';
+import { formatDate, formatSize } from '../../utils/garageFormat';
+import { joinParts } from '../../utils/wording';
 import { goBack } from '../../utils/navigation';
 import { layout } from '../garage/layout';
-import { Button, EmptyState, QueryState, Screen } from '../kit';
+import { MissingScreen } from '../garage/MissingScreen';
+import { Button, Screen } from '../kit';
 import { NoPreview } from './NoPreview';
 import { PdfView } from './PdfView';
 import { PhotoView } from './PhotoView';
@@ -22,12 +24,14 @@ function Actions({ document }) {
   const { t } = useTranslation('garage');
   const confirm = useConfirm();
   const deleteDocument = useDeleteDocument();
-  const options = { networkMode: 'always', onError: useToast().showError };
+  const options = { onError: useToast().showError };
+  const file = { name: documentFileName(document), mime: document.mime };
+
   // The link on show may have expired by now, so sharing takes a new one.
   const share = useMutation({
     ...options,
-    mutationFn: async () => downloadCopy(document, (await getDocumentLink(document.id)).url),
-    onSuccess: (uri) => void shareCopy(document, uri).catch(options.onError),
+    mutationFn: async () => copyDocument(document, (await getDocumentLink(document.id)).url),
+    onSuccess: (uri) => void shareCopy(uri, file).catch(options.onError),
   });
   const remove = useMutation({
     ...options,
@@ -70,7 +74,7 @@ function Viewer({ document }) {
   const { t } = useTranslation('garage');
   const [failed, setFailed] = useState(false);
   const Preview = document.mime === PDF_MIME ? PdfView : PhotoView;
-  useEffect(() => removeCopies, []);
+  useEffect(() => eraseCopies, []);
 
   return (
     <Screen
@@ -100,12 +104,11 @@ export function ViewerScreen({ vehicle }) {
   if (document) return <Viewer document={document} />;
 
   return (
-    <Screen title={t('tabs.documents')}>
-      {query.data && !query.isFetching ? (
-        <EmptyState icon="file-remove-outline" title={t('documents.gone')} hint={t('goneHint')} />
-      ) : (
-        <QueryState query={query} />
-      )}
-    </Screen>
+    <MissingScreen
+      title={t('tabs.documents')}
+      query={query}
+      icon="file-remove-outline"
+      gone={t('documents.gone')}
+    />
   );
 }

@@ -40,9 +40,9 @@ export function AddVehicleScreen() {
     try {
       const vehicle = await add({ ...values, source: stage === 'found' ? 'registry' : 'manual' });
       allowLeaving();
+      if (testDue) await offerTestReminder(vehicle, testDue).catch(toast.showError);
       goBack();
       toast.show({ title: t('vehicle.added', { plate: vehicle.plate }) });
-      if (testDue) offerTestReminder(vehicle, testDue).catch(toast.showError);
     } catch (error) {
       if (error.code !== 'plate_claimed') throw error;
       setTaken(values);

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { formatLocale } from '../../services/i18n';
 import { formatDate } from '../../utils/garageFormat';
-import { colors, controlStyles, Field, Icon, Tappable, Text, TextButton } from '../kit';
+import { ChoiceBox, Field, TextButton } from '../kit';
 
 const NOON = 12;
 
@@ -14,7 +14,6 @@ export function DateField({ label, hint, error, value, onChange, optional }) {
   const { t } = useTranslation('garage');
   const [unfolded, setUnfolded] = useState(false);
   const date = value || dateOf(new Date());
-  const shown = value ? formatDate(value) : t('kit:choose');
   const picker = {
     mode: 'date',
     value: momentOn(date, NOON),
@@ -41,14 +40,13 @@ export function DateField({ label, hint, error, value, onChange, optional }) {
       error={error}
       aside={optional && value ? <TextButton label={t('clearDate')} onPress={clear} /> : null}
     >
-      <Tappable
-        aria-label={`${label}: ${shown}`}
-        style={[controlStyles.box, styles.box, error && controlStyles.invalid]}
+      <ChoiceBox
+        label={label}
+        chosen={value && formatDate(value)}
+        icon="calendar-blank-outline"
+        error={error}
         onPress={open}
-      >
-        <Text color={value ? colors.ink : colors.placeholder}>{shown}</Text>
-        <Icon name="calendar-blank-outline" color={colors.secondary} />
-      </Tappable>
+      />
       {unfolded && (
         <DateTimePicker
           {...picker}
@@ -63,6 +61,5 @@ export function DateField({ label, hint, error, value, onChange, optional }) {
 }
 
 const styles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   wheels: { alignSelf: 'center' },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useVehicleActions } from '../../hooks/useVehicleActions';
 import { useZodForm } from '../../hooks/useZodForm';
-import { joinParts } from '../../utils/garageFormat';
+import { joinParts } from '../../utils/wording';
 import { detailsAsTyped, vehicleEditForm } from '../../utils/garageForms';
 import { goBack } from '../../utils/navigation';
 import { Screen, SubmitButton, Text } from '../kit';

@@ -3,7 +3,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRecords } from '../../hooks/useRecords';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useVehicles } from '../../hooks/useVehicles';
+import { REMINDERS } from '../../services/garage/records';
+import { VEHICLES } from '../../services/vehicles';
 import { Button, Card, EmptyState, QueryState, Row, Screen, space } from '../kit';
 import { DuePill } from '../reminders/DuePill';
 import { StrandedWrites } from './StrandedWrites';
@@ -12,7 +15,7 @@ import { VehicleCard } from './VehicleCard';
 function LicenceRow({ reminder }) {
   const { t } = useTranslation('garage');
   return (
-    <Card style={styles.licence} onPress={() => router.push('/licence')}>
+    <Card style={styles.licence} onPress={() => router.navigate('/licence')}>
       <Row
         icon="card-account-details-outline"
         label={t('reminders.types.licence')}
@@ -27,9 +30,15 @@ export function GarageScreen() {
   const { t } = useTranslation('garage');
   const query = useVehicles();
   const { records: reminders } = useRecords('reminders');
+  useRefetchOnFocus(VEHICLES);
+  useRefetchOnFocus(REMINDERS);
   const vehicles = query.data;
   const nextDue = (wanted) => nextDueReminder(reminders.filter(wanted));
-  const add = { icon: 'plus', label: t('vehicle.add'), onPress: () => router.push('/vehicle/add') };
+  const add = {
+    icon: 'plus',
+    label: t('vehicle.add'),
+    onPress: () => router.navigate('/vehicle/add'),
+  };
 
   return (
     <Screen

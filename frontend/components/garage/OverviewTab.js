@@ -70,7 +70,7 @@ export function OverviewTab({ vehicle }) {
         <Row
           icon="pencil-outline"
           label={t('vehicle.edit')}
-          onPress={() => router.push(`/vehicle/${id}/edit`)}
+          onPress={() => router.navigate(`/vehicle/${id}/edit`)}
         />
         <Row
           destructive

@@ -11,7 +11,6 @@ export function ReleasedClaim({ vehicle }) {
   const toast = useToast();
   const isTaken = (error) => error?.code === 'plate_claimed';
   const claim = useMutation({
-    networkMode: 'always',
     mutationFn: useVehicleActions().claim,
     onSuccess: () => toast.show({ title: t('vehicle.claimedAgain', { plate: vehicle.plate }) }),
     onError: (error) => isTaken(error) || toast.showError(error),

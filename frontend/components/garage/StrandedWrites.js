@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useOutboxEntries } from '../../hooks/useOutbox';
 import { isGarageWrite, isRefused, resourceOf } from '../../services/garage/waiting';
-import { formatDate, joinParts } from '../../utils/garageFormat';
+import { formatDate } from '../../utils/garageFormat';
+import { joinParts } from '../../utils/wording';
 import { Card, Text, WaitingRow } from '../kit';
 
 /** Refused writes whose car was deleted on another phone, which no tab is left to show. */
@@ -9,7 +10,7 @@ export function StrandedWrites({ vehicles }) {
   const { t } = useTranslation('garage');
   const isGone = (vehicleId) => vehicleId && !vehicles.some(({ id }) => id === vehicleId);
 
-  return useOutboxEntries()
+  return useOutboxEntries(isGarageWrite)
     .filter((entry) => isGarageWrite(entry) && isRefused(entry) && isGone(entry.payload.vehicleId))
     .map((entry) => (
       <WaitingRow key={entry.id} entry={entry} detail={t('vehicle.gone')}>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { joinParts, vehicleName } from '../../utils/garageFormat';
+import { vehicleName } from '../../utils/garageFormat';
+import { joinParts } from '../../utils/wording';
 import { Card, colors, IconCircle, Pill, PlateChip, space, Text } from '../kit';
 import { NextReminder } from '../reminders/NextReminder';
 import { layout } from './layout';
@@ -11,7 +12,7 @@ export function VehicleCard({ vehicle, reminder }) {
   const details = joinParts(vehicle.year, vehicle.colour) || t(`countries:${vehicle.country}`);
 
   return (
-    <Card style={layout.stack} onPress={() => router.push(`/vehicle/${vehicle.id}`)}>
+    <Card style={layout.stack} onPress={() => router.navigate(`/vehicle/${vehicle.id}`)}>
       <View style={layout.line}>
         <IconCircle name="car-outline" size={46} style={styles.tile} />
         <View style={[layout.fill, layout.wrap, layout.spread]}>

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useVehicles } from '../../hooks/useVehicles';
-import { EmptyState, QueryState, Screen } from '../kit';
+import { MissingScreen } from './MissingScreen';
 
 /** Draws `screen` for the vehicle that the address names, or says why it cannot. */
 export function VehicleRoute({ screen: Found }) {
@@ -12,12 +12,11 @@ export function VehicleRoute({ screen: Found }) {
   if (vehicle) return <Found vehicle={vehicle} />;
 
   return (
-    <Screen title={t('kit:tabs.garage')}>
-      {query.data && !query.isFetching ? (
-        <EmptyState icon="car-off" title={t('vehicle.gone')} hint={t('goneHint')} />
-      ) : (
-        <QueryState query={query} />
-      )}
-    </Screen>
+    <MissingScreen
+      title={t('kit:tabs.garage')}
+      query={query}
+      icon="car-off"
+      gone={t('vehicle.gone')}
+    />
   );
 }

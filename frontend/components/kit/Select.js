@@ -33,23 +33,35 @@ export function OptionSheet({ title, options, value, onChange, onClose }) {
   );
 }
 
-export function Select({ label, hint, error, options, value, onChange, style, ref }) {
+/** Shows the words for what is `chosen`, and opens a picker when tapped. */
+export function ChoiceBox({ label, chosen, icon, error, ...props }) {
   const { t } = useTranslation();
+  const shown = chosen || t('choose');
+  return (
+    <Tappable
+      aria-label={`${label}: ${shown}`}
+      style={[controlStyles.box, styles.select, error && controlStyles.invalid]}
+      {...props}
+    >
+      <Text color={chosen ? colors.ink : colors.placeholder}>{shown}</Text>
+      <Icon name={icon} color={colors.secondary} />
+    </Tappable>
+  );
+}
+
+export function Select({ label, hint, error, options, value, onChange, style, ref }) {
   const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? t('choose');
 
   return (
     <Field label={label} hint={hint} error={error} style={style}>
-      <Tappable
+      <ChoiceBox
         ref={ref}
-        aria-label={`${label}: ${shown}`}
-        style={[controlStyles.box, styles.select, error && controlStyles.invalid]}
+        label={label}
+        chosen={options.find((option) => option.value === value)?.label}
+        icon="chevron-down"
+        error={error}
         onPress={() => setOpen(true)}
-      >
-        <Text color={chosen ? colors.ink : colors.placeholder}>{shown}</Text>
-        <Icon name="chevron-down" color={colors.secondary} />
-      </Tappable>
+      />
       {open && (
         <OptionSheet
           title={label}

@@ -14,20 +14,14 @@ function describe({ status, refusal, resumesAt }, t) {
     : t(`outbox.${status}`);
 }
 
-/**
- * Dims a row whose write is still in the outbox, and says beneath it why and what can be done.
- * Without an `entry` it draws the row as it is.
- */
-export function WaitingRow({ entry, alignEnd, detail, retryLabel, extraAction, children }) {
+function Reason({ entry, alignEnd, detail, retryLabel, extraAction }) {
   const { t } = useTranslation();
   const outbox = useOutbox();
-  if (!entry) return children;
   const refused = entry.status === 'refused';
   const side = alignEnd && styles.textAtEnd;
 
   return (
-    <View>
-      <View style={styles.dimmed}>{children}</View>
+    <>
       <View aria-live="polite" style={styles.reason}>
         <Text variant="caption" color={refused ? colors.destructiveText : undefined} style={side}>
           {describe(entry, t)}
@@ -53,9 +47,20 @@ export function WaitingRow({ entry, alignEnd, detail, retryLabel, extraAction, c
           )}
         </View>
       )}
-    </View>
+    </>
   );
 }
+
+/**
+ * Dims a row whose write is still in the outbox, and says beneath it why and what can be done.
+ * The row stays mounted when its `entry` goes, so that a tap made just then is not lost.
+ */
+export const WaitingRow = ({ entry, children, ...reason }) => (
+  <View>
+    <View style={entry && styles.dimmed}>{children}</View>
+    {entry && <Reason entry={entry} {...reason} />}
+  </View>
+);
 
 const styles = StyleSheet.create({
   dimmed: { opacity: opacity.waiting },

@@ -15,7 +15,7 @@ export { Pill } from './Pill';
 export { PlateChip, PlateField } from './Plate';
 export { Row } from './Row';
 export { Screen } from './Screen';
-export { OptionSheet, Select } from './Select';
+export { ChoiceBox, OptionSheet, Select } from './Select';
 export { Sheet } from './Sheet';
 export { EmptyState, LoadingState, QueryState } from './States';
 export { Tappable } from './Tappable';

@@ -25,7 +25,7 @@ function previewOf(message, draft, t) {
 export function InboxRow({ row: { conversation, message, at, unread }, draft }) {
   const { t } = useTranslation('messages');
   const pill = pillFor(conversation, message?.entry, t);
-  const preview = previewOf(message, !unread && draft, t);
+  const preview = previewOf(message, !unread && draft, t).replace(/\s+/g, ' ');
   const about = aboutText(conversation);
   const moment = formatMoment(at);
   const spoken = [

@@ -1,5 +1,6 @@
+import { documentFileName } from '@driver-messaging/common/documents';
 import { api, getAll } from '../api';
-import { asFormPart } from './documentFiles';
+import { asFormPart, downloadCopy } from '../files';
 import { remove } from './remove';
 
 // As long as the server waits for a request's body.
@@ -11,6 +12,8 @@ export const documentsQuery = (vehicleId) => ({
 });
 
 export const getDocumentLink = (id) => api.get(`/documents/${id}/link`);
+export const copyDocument = (document, url) => downloadCopy(documentFileName(document), url);
+
 export const deleteDocument = (id) => remove(`/documents/${id}`);
 
 export function uploadDocument(vehicleId, { file, ...fields }, { onProgress, signal }) {

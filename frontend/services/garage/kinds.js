@@ -5,7 +5,7 @@ import {
   cachedRecords,
   cacheRecord,
   listPath,
-  recordsQuery,
+  REMINDERS,
   RESOURCES,
   uncacheRecord,
 } from './records';
@@ -46,7 +46,7 @@ const renewal = {
   ...writes['reminders.create'],
   send: (next) => api.post(`/reminders/${next.renews}/renew`, next),
   async settle(saved, { renews }, { queryClient }) {
-    const cached = cachedRecords(queryClient.getQueryData(recordsQuery('reminders').queryKey));
+    const cached = cachedRecords(queryClient.getQueryData(REMINDERS));
     const renewed = cached.find(({ clientId }) => clientId === renews);
     if (renewed) await cacheRecord(queryClient, 'reminders', { ...renewed, state: 'done' });
     await cacheRecord(queryClient, 'reminders', saved);

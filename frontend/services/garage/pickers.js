@@ -3,7 +3,7 @@
 import { MIME_BY_EXTENSION } from '@driver-messaging/common/documents';
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { sizeOf } from './documentFiles';
+import { sizeOf } from '../files';
 
 const PHOTO_OPTIONS = { mediaTypes: ['images'], quality: 0.8 };
 

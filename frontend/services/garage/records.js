@@ -11,6 +11,8 @@ export const listPath = (resource, vehicleId) =>
 
 const keyOf = (resource, vehicleId) => ['records', listPath(resource, vehicleId)];
 
+export const REMINDERS = keyOf('reminders');
+
 /** Expenses come a page at a time, with totals. The rules for the other two need every row. */
 export function recordsQuery(resource, vehicleId) {
   const path = listPath(resource, vehicleId);

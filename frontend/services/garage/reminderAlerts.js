@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
 import { createTurns } from '../../utils/turns';
 import { i18n } from '../i18n';
+import { ensureChannel } from '../notificationChannel';
 import { currentSession, onSessionChange } from '../session';
 
 const CHANNEL_ID = 'reminders';
@@ -16,12 +16,11 @@ async function replaceAll(alerts) {
   if (plan === scheduled) return;
   scheduled = null;
   await Notifications.cancelAllScheduledNotificationsAsync();
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: i18n.t('garage:tabs.reminders'),
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
-  }
+  await ensureChannel(
+    CHANNEL_ID,
+    i18n.t('garage:tabs.reminders'),
+    Notifications.AndroidImportance.DEFAULT,
+  );
   for (const { at, title, body, url } of alerts) {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true, data: { url } },

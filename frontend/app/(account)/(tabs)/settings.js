@@ -6,10 +6,13 @@ import { Section } from '../../../components/account/Section';
 import { QueryState, Row, Screen } from '../../../components/kit';
 import { useLeaving } from '../../../hooks/useLeaving';
 import { useProfile } from '../../../hooks/useProfile';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
+import { PROFILE } from '../../../services/account';
 
 export default function SettingsTab() {
   const { t } = useTranslation('account');
   const profile = useProfile();
+  useRefetchOnFocus(PROFILE);
   const { exportData, exporting, askToSignOut, askToDelete } = useLeaving();
 
   return (
