@@ -36,6 +36,8 @@ model User {
   parties       Party[]
   blocksMade    Block[]        @relation("blocker")
   blocksAgainst Block[]        @relation("blocked")
+  liftedMade    LiftedBlock[]  @relation("blocker")
+  liftedAgainst LiftedBlock[]  @relation("blocked")
   reportsMade   Report[]       @relation("reporter")
   reportsAbout  Report[]       @relation("reported")
   reminders     Reminder[]
@@ -176,9 +178,11 @@ model Party {
   sentCount      Int       @default(0)
   /// This side's last message, whether or not a block withheld it.
   sentUpTo       DateTime? @db.Timestamptz(3)
+  /// The other side's last message, whether or not a block withheld it.
+  offeredUpTo    DateTime? @db.Timestamptz(3)
   /// The other side's last message that reached this side.
   receivedUpTo   DateTime? @db.Timestamptz(3)
-  /// The later of the two above, which orders the inbox. Null while hidden or empty.
+  /// The later of sentUpTo and receivedUpTo, which orders the inbox. Null while hidden or empty.
   listedAt       DateTime? @db.Timestamptz(3)
   hiddenUpTo     DateTime? @db.Timestamptz(3)
   /// What this side has really read. Private, unlike the two receipts below, which a block holds.
@@ -224,6 +228,8 @@ model Block {
   blockerId      String   @db.Uuid
   blockedUserId  String   @db.Uuid
   conversationId String   @db.Uuid
+  /// The blocked account's sentCount when the block began.
+  sentBefore     Int      @default(0)
   createdAt      DateTime @db.Timestamptz(3)
 
   blocker      User         @relation("blocker", fields: [blockerId], references: [id], onDelete: Cascade)
@@ -232,6 +238,23 @@ model Block {
 
   @@unique([conversationId, blockerId])
   @@index([blockerId, blockedUserId])
+  @@index([blockedUserId])
+}
+
+/// The send numbers that a block covered. A message among them may still be waiting for a plate,
+/// and must not reach the blocker if they claim it. The row lasts as long as such a message can wait.
+model LiftedBlock {
+  id            String   @id @db.Uuid
+  blockerId     String   @db.Uuid
+  blockedUserId String   @db.Uuid
+  sentBefore    Int
+  sentUntil     Int
+  expiresAt     DateTime @db.Timestamptz(3)
+
+  blocker User @relation("blocker", fields: [blockerId], references: [id], onDelete: Cascade)
+  blocked User @relation("blocked", fields: [blockedUserId], references: [id], onDelete: Cascade)
+
+  @@index([blockerId])
   @@index([blockedUserId])
 }
 

@@ -14,7 +14,10 @@ export async function serve(settings, { log, jobs = true } = {}) {
     await ctx.close();
     throw error;
   });
-  ctx.publicUrl = settings.PUBLIC_URL ?? url;
+  // In production the listening address means nothing to a mail's reader, and a request's Host
+  // header is no substitute: whoever sent it would choose where other people's links lead.
+  ctx.publicUrl = settings.PUBLIC_URL ?? (settings.production ? null : url);
+  if (!ctx.publicUrl) ctx.log.warn('Mail has no unsubscribe link until PUBLIC_URL is set');
   const stopJobs = jobs ? startJobs(ctx) : null;
   const closeSupportSocket = await openSupportSocket(ctx);
 

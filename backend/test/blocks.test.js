@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { removeExpiredRows } from '../src/jobs/housekeeping.js';
 import { purgeDeletedAccounts } from '../src/services/leaving.js';
-import { MINUTE, SECOND } from '../src/utils/time.js';
+import { DAY, MINUTE, SECOND } from '../src/utils/time.js';
 import { moveClock } from './support/clock.js';
 import { alerted, randomPlate, signIn } from './support/drivers.js';
 import { ok, refused } from './support/http.js';
@@ -197,6 +198,33 @@ test('after unblocking, stopped messages stay away and the next receipt leaves n
   await holder.read(conversation, { upTo: thread[0].createdAt });
   assert.deepEqual(statuses(await sender.thread(conversation)), ['read', 'read']);
   assert.doesNotMatch(JSON.stringify(await ok(holder.get('/export'))), /Stopped/);
+});
+
+test('what waited for a plate since a block stays away if the blocker unblocks and claims it', async () => {
+  const { holder, sender, conversation } = await alerted(server);
+  const mixed = await sender.start(randomPlate(), 'Before');
+  const block = await holder.block(conversation);
+  moveClock(MINUTE + SECOND);
+  await ok(sender.send(mixed, 'Stopped'));
+  const stopped = await sender.start(randomPlate(), 'Stopped');
+  const strangers = await sender.start(randomPlate(), 'For someone else');
+  await unblock(holder, block);
+  moveClock(29 * DAY);
+  await removeExpiredRows(server.ctx);
+  await ok(sender.send(mixed, 'After'));
+
+  for (const { about } of [mixed, stopped]) await holder.addCar(about.plate);
+  assert.deepEqual(bodies(await holder.thread(mixed)), ['Before', 'After']);
+  await refused(holder.get(`/conversations/${stopped.id}`), 404, 'not_found');
+  assert.doesNotMatch(JSON.stringify(await ok(holder.get('/export'))), /Stopped/);
+  assert.deepEqual(statuses(await sender.thread(stopped)), ['delivered']);
+  const stranger = await signIn(server);
+  await stranger.addCar(strangers.about.plate);
+  assert.deepEqual(bodies(await stranger.thread(strangers)), ['For someone else']);
+
+  moveClock(DAY);
+  await removeExpiredRows(server.ctx);
+  assert.equal(await server.ctx.db.liftedBlock.count({ where: { id: block.id } }), 0);
 });
 
 test('a stopped message does not bring back a deleted conversation', async () => {

@@ -34,8 +34,10 @@ test('after the purge, no table or file holds anything of the account', async ()
     await report(driver, leaver.received, marker),
     await report(partner.driver, leaver.started),
   ];
+  const lifted = await partner.driver.block(partner.started);
   await partner.driver.block(leaver.started);
   await ok(driver.send(leaver.started, `Stopped, by ${marker}`));
+  await ok(partner.driver.delete(`/blocks/${lifted.id}`));
 
   const { db } = server.ctx;
   const claim = await db.plateClaim.findFirst({ where: { vehicleId: unseenCar.id } });

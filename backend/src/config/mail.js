@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import { SECOND } from '../utils/time.js';
 
 const PATIENCE = 10 * SECOND;
@@ -15,6 +16,7 @@ export function createMail({ SMTP_URL, MAIL_FROM, PUBLIC_URL }) {
     socketTimeout: PATIENCE,
   });
   return {
+    senderAddress: parseAddresses(from, { flatten: true })[0]?.address,
     // Given as an object, the address is never parsed as a list of recipients.
     send: ({ to, ...mail }) => transport.sendMail({ from, to: { name: '', address: to }, ...mail }),
   };

@@ -1,25 +1,39 @@
 import { Refusal } from '@driver-messaging/common/errors';
+import { PENDING_HOURS } from '@driver-messaging/common/limits';
 import { findPage } from '../utils/paging.js';
+import { fromNow, HOUR } from '../utils/time.js';
 import { findSides, requireSide } from './conversationRows.js';
-import { lockAccount } from './locks.js';
+import { lockAccount, sqlIn } from './locks.js';
 import { blockView, changedEvent } from './views.js';
+
+const LIFT_BLOCK = `
+  WITH lifted AS (DELETE FROM "Block" WHERE id = $1::uuid RETURNING *)
+  INSERT INTO "LiftedBlock" (id, "blockerId", "blockedUserId", "sentBefore", "sentUntil", "expiresAt")
+  SELECT b.id, b."blockerId", b."blockedUserId", b."sentBefore", u."sentCount", $2::timestamptz
+  FROM lifted b JOIN "User" u ON u.id = b."blockedUserId" WHERE u."sentCount" > b."sentBefore"`;
+
+/** The blocked account's lock waits out any send in flight. Returns whether both accounts live. */
+async function lockBoth(tx, ...userIds) {
+  const alive = [];
+  for (const userId of userIds.sort()) alive.push(await lockAccount(tx, userId));
+  return alive.every(Boolean);
+}
 
 /** Blocks the whole account behind `side`. Returns null if there is none, yet or any more. */
 export async function blockOtherSide(ctx, side) {
-  if (!side.otherUserId) return null;
-  const key = { conversationId: side.id, blockerId: side.userId };
+  const { userId: blockerId, otherUserId: blockedUserId } = side;
+  if (!blockedUserId) return null;
+  const key = { conversationId: side.id, blockerId };
   const block = await ctx.db.$transaction(async (tx) => {
-    // Their lock waits out any send in flight, so nothing of theirs arrives after this commits.
-    for (const userId of [side.userId, side.otherUserId].sort()) {
-      if (!(await lockAccount(tx, userId))) return null;
-    }
+    if (!(await lockBoth(tx, blockerId, blockedUserId))) return null;
+    const { sentCount } = await tx.user.findUnique({ where: { id: blockedUserId } });
     return tx.block.upsert({
       where: { conversationId_blockerId: key },
-      create: { ...key, blockedUserId: side.otherUserId, createdAt: new Date() },
+      create: { ...key, blockedUserId, sentBefore: sentCount, createdAt: new Date() },
       update: {},
     });
   });
-  if (block) ctx.live.publish(side.userId, 'changed', changedEvent(side.id));
+  if (block) ctx.live.publish(blockerId, 'changed', changedEvent(side.id));
   return block;
 }
 
@@ -46,10 +60,12 @@ export async function listBlocks(ctx, caller, query) {
 }
 
 export async function removeBlock(ctx, { userId }, id) {
-  const [removed] = await ctx.sql(
-    'DELETE FROM "Block" WHERE id = $1 AND "blockerId" = $2 RETURNING "conversationId"',
-    [id, userId],
-  );
-  if (!removed) throw new Refusal('not_found');
-  ctx.live.publish(userId, 'changed', changedEvent(removed.conversationId));
+  const { conversationId } = await ctx.db.$transaction(async (tx) => {
+    const block = await tx.block.findFirst({ where: { id, blockerId: userId } });
+    if (!block) throw new Refusal('not_found');
+    await lockBoth(tx, userId, block.blockedUserId);
+    await sqlIn(tx)(LIFT_BLOCK, [id, fromNow(PENDING_HOURS * HOUR)]);
+    return block;
+  });
+  ctx.live.publish(userId, 'changed', changedEvent(conversationId));
 }

@@ -5,8 +5,8 @@ import { Refusal } from '@driver-messaging/common/errors';
 import { DAY } from '../utils/time.js';
 import { closeConversations } from './closing.js';
 import { findSides } from './conversationRows.js';
-import { lockConversations, lockPlate } from './locks.js';
-import { countUse } from './throttle.js';
+import { lockConversations, lockPlate, sqlIn } from './locks.js';
+import { throttle } from './throttle.js';
 import { changedEvent, messageEvent, receiptEvent } from './views.js';
 
 // The status is written out so that the partial index of active claims can serve.
@@ -23,7 +23,7 @@ export async function findActiveClaim(tx, { plateNormalized, country }) {
  */
 export async function tryPlate(ctx, tx, { userId }, plate) {
   const limit = ctx.settings.LIMIT_CLAIMS_PER_DAY;
-  await countUse(ctx, tx, { name: `claims by ${userId}`, limit, period: DAY });
+  await throttle(ctx, [{ name: `claims by ${userId}`, limit, period: DAY }], sqlIn(tx));
   await lockPlate(tx, plate);
   return (await findActiveClaim(tx, plate)) && new Refusal('plate_claimed', { field: 'plate' });
 }
@@ -31,22 +31,30 @@ export async function tryPlate(ctx, tx, { userId }, plate) {
 // Blocked senders see the usual handover, receipt included, while their messages are withheld.
 const handOver = (tx, ids, claim) => tx.$queryRaw`
   WITH waiting AS (
-    SELECT p."conversationId", p."userId" AS "senderId", p."sentUpTo", EXISTS (
-      SELECT FROM "Block" WHERE "blockerId" = ${claim.userId}::uuid AND "blockedUserId" = p."userId"
-    ) AS withheld
+    SELECT p."conversationId", p."userId" AS "senderId", p."sentUpTo"
     FROM "Party" p JOIN "Conversation" c ON c.id = p."conversationId"
     WHERE c.id = ANY (${ids}::uuid[]) AND p.starter AND c."closedAt" IS NULL
+  ), judged AS (
+    SELECT m."conversationId", m."createdAt", EXISTS (
+      SELECT FROM "Block" WHERE "blockerId" = ${claim.userId}::uuid AND "blockedUserId" = m."senderId"
+    ) OR EXISTS (
+      SELECT FROM "LiftedBlock"
+      WHERE "blockerId" = ${claim.userId}::uuid AND "blockedUserId" = m."senderId"
+        AND m."sendNumber" > "sentBefore" AND m."sendNumber" <= "sentUntil"
+    ) AS withheld
+    FROM waiting w JOIN "Message" m USING ("conversationId")
+  ), reaching AS (
+    SELECT "conversationId", max("createdAt") AS "upTo" FROM judged WHERE NOT withheld GROUP BY 1
   ), opened AS (
     UPDATE "Conversation" c SET "expiresAt" = NULL FROM waiting w WHERE c.id = w."conversationId"
   ), stopped AS (
-    UPDATE "Message" m SET withheld = true FROM waiting w
-    WHERE w.withheld AND m."conversationId" = w."conversationId"
+    UPDATE "Message" m SET withheld = true FROM judged j
+    WHERE j.withheld AND m."conversationId" = j."conversationId" AND m."createdAt" = j."createdAt"
   ), joined AS (
     UPDATE "Party" p SET "userId" = ${claim.userId}::uuid, "claimId" = ${claim.id}::uuid,
-      "deliveredUpTo" = w."sentUpTo",
-      "receivedUpTo" = CASE WHEN NOT w.withheld THEN w."sentUpTo" END,
-      "listedAt" = CASE WHEN NOT w.withheld THEN w."sentUpTo" END
-    FROM waiting w WHERE p."conversationId" = w."conversationId" AND NOT p.starter
+      "deliveredUpTo" = w."sentUpTo", "receivedUpTo" = r."upTo", "listedAt" = r."upTo"
+    FROM waiting w LEFT JOIN reaching r USING ("conversationId")
+    WHERE p."conversationId" = w."conversationId" AND NOT p.starter
   )
   SELECT "conversationId", "senderId", "sentUpTo" FROM waiting`;
 

@@ -34,7 +34,7 @@ const claimView = ({ plateNormalized, country, status, createdAt, releasedAt }) 
 export async function exportAccount(ctx, caller) {
   const { db } = ctx;
   const { userId } = caller;
-  await throttle(ctx, { name: `exports by ${userId}`, limit: EXPORTS_PER_HOUR, period: HOUR });
+  await throttle(ctx, [{ name: `exports by ${userId}`, limit: EXPORTS_PER_HOUR, period: HOUR }]);
   const own = (model, where, include) => model.findMany({ where, include, orderBy });
   return {
     exportedAt: new Date(),

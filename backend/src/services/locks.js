@@ -22,11 +22,8 @@ export const inAccountTransaction = (ctx, caller, work) =>
     return work(tx);
   });
 
-export const lockName = (tx, name) =>
-  tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${name}, 0))`;
-
-export const lockPlate = (tx, { plateNormalized, country }) =>
-  lockName(tx, `plate ${country} ${plateNormalized}`);
+export const lockPlate = (tx, { plateNormalized, country }) => tx.$executeRaw`
+  SELECT pg_advisory_xact_lock(hashtextextended(${`plate ${country} ${plateNormalized}`}, 0))`;
 
 export const lockConversations = (tx, ids) => tx.$executeRaw`
   SELECT FROM "Conversation" WHERE id = ANY (${ids}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;

@@ -2,7 +2,7 @@ import { DAY, fromNow } from '../utils/time.js';
 import { blockOtherSide } from './blocks.js';
 import { findMessages, requireSide } from './conversationRows.js';
 import { inAccountTransaction, lockConversations, sqlIn } from './locks.js';
-import { countUse } from './throttle.js';
+import { throttle } from './throttle.js';
 import { messageView, otherView, reportView } from './views.js';
 
 const REPORTS_PER_DAY = 20;
@@ -40,11 +40,8 @@ export async function addReport(ctx, caller, input) {
     const subject = conversationId
       ? await conversationSubject(tx, caller, conversationId)
       : { plate, country };
-    await countUse(ctx, tx, {
-      name: `reports by ${reporterId}`,
-      limit: REPORTS_PER_DAY,
-      period: DAY,
-    });
+    const rule = { name: `reports by ${reporterId}`, limit: REPORTS_PER_DAY, period: DAY };
+    await throttle(ctx, [rule], sqlIn(tx));
     return tx.report.create({
       data: { reporterId, clientId, reason, note, ...subject, createdAt: new Date() },
     });

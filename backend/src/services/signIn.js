@@ -20,15 +20,10 @@ const emailRules = (email) => [
 
 /** Never looks the account up, so neither its reply nor its timing says whether there is one. */
 export async function requestCode(ctx, { email, address, language }) {
-  const [, ...emailUses] = await throttle(
-    ctx,
-    {
-      name: `codes from ${address}`,
-      limit: ctx.settings.LIMIT_SIGN_INS_PER_HOUR,
-      period: HOUR,
-    },
-    ...emailRules(email),
-  );
+  const limit = ctx.settings.LIMIT_SIGN_INS_PER_HOUR;
+  const addressRule = { name: `codes from ${address}`, limit, period: HOUR };
+  const [, ...emailUses] = await throttle(ctx, [addressRule, ...emailRules(email)]);
+
   const code = String(randomInt(1e6)).padStart(6, '0');
   const emailHash = hashEmail(ctx, email);
   const fresh = { codeHash: hashCode(ctx, email, code), tries: 0, expiresAt: fromNow(CODE_LIFE) };

@@ -29,22 +29,28 @@ const TAKE_DUE = `
       WHERE other."conversationId" = p."conversationId" AND b."blockerId" = p."userId"
     ) AS wanted`;
 
-function waitingMail(ctx, { userId, email, language }) {
+function unsubscribeHeaders(ctx, userId) {
+  const pointingAt = (target) => ({ 'List-Unsubscribe': { prepared: true, value: `<${target}>` } });
+  if (!ctx.publicUrl) return pointingAt(`mailto:${ctx.mail.senderAddress}?subject=unsubscribe`);
   const token = signToken(ctx, 'unsubscribe', { sub: userId }, { noTimestamp: true });
-  const link = `${ctx.publicUrl}/unsubscribe?token=${token}`;
-  const headers = {
-    'List-Unsubscribe': { prepared: true, value: `<${link}>` },
+  return {
+    ...pointingAt(`${ctx.publicUrl}/unsubscribe?token=${token}`),
     'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
   };
-  return { to: email, headers, ...mailTexts(language).waiting };
 }
+
+const waitingMail = (ctx, { userId, email, language }) => ({
+  to: email,
+  headers: unsubscribeHeaders(ctx, userId),
+  ...mailTexts(language).waiting,
+});
 
 /** Returns whether the mail went. Throws if it should be tried again. */
 async function mailWithinLimit(ctx, party) {
   const rule = { name: `unread mails to ${party.userId}`, limit: MAILS_PER_DAY, period: DAY };
   let uses = [];
   try {
-    uses = await throttle(ctx, rule);
+    uses = await throttle(ctx, [rule]);
     await ctx.mail.send(waitingMail(ctx, party));
     return true;
   } catch (error) {

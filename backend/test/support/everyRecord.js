@@ -23,6 +23,9 @@ export async function addEveryRecord(server) {
   await ok(holder.send(alert, 'Merci 🙏 "l\'ami"\nback \\ soon'));
   await sender.start('MADEUP03', 'Your window is open', { vehicleId: senderCar.id });
   const { id: conversationId } = await pest.start(car.plate, 'Learn to park');
+  const lifted = await holder.block({ id: conversationId });
+  await pest.start('MADEUP04', 'Waiting, and stopped if the holder claims it');
+  await ok(holder.delete(`/blocks/${lifted.id}`));
   await ok(holder.post('/reports', { conversationId, reason: 'abuse', note: 'Rude', block: true }));
   await ok(pest.send({ id: conversationId }, 'Withheld by the block'));
   await setSuspended(server.ctx, { operator: 'support', note: 'Abuse' }, pest.id, true);

@@ -44,7 +44,7 @@ export class Model {
         continue;
       }
       Object.assign(holder, { account, claim, handedOver: true });
-      for (const { body } of starter.messages) this.deliver(holder, body);
+      for (const message of starter.messages) this.deliver(holder, message);
     }
   }
 
@@ -53,9 +53,11 @@ export class Model {
     this.close((side) => side.claim === claim);
   }
 
-  deliver(side, body) {
+  deliver(side, { body, blockers }) {
     if (!side.account) return;
-    if (this.isBlocking(side.account, side.other.account)) side.stopped = true;
+    const stopped =
+      blockers.includes(side.account) || this.isBlocking(side.account, side.other.account);
+    if (stopped) side.stopped = true;
     else side.messages.push({ body, mine: false, unread: true });
   }
 
@@ -65,8 +67,10 @@ export class Model {
     const answered = side.messages.some((message) => !message.mine);
     const starter = side === side.conversation.sides[0];
     if (starter && !answered && side.messages.length >= this.unanswered) return 'limit_unanswered';
-    side.messages.push({ body, mine: true });
-    this.deliver(side.other, body);
+    const against = this.blocks.filter((block) => block.account === side.account);
+    const message = { body, mine: true, blockers: against.map((block) => block.side.account) };
+    side.messages.push(message);
+    this.deliver(side.other, message);
   }
 
   /** Returns `{ refusal }`, or `{ side }` for the live or new conversation with a plate. */

@@ -11,7 +11,7 @@ const FIND_RECORD = `
 /** Reads public records alone, so its answer is the same whether or not the plate is claimed. */
 export async function lookUpRecord(ctx, { userId }, { plate, country }) {
   const limit = ctx.settings.LIMIT_LOOKUPS_PER_HOUR;
-  await throttle(ctx, { name: `lookups by ${userId}`, limit, period: HOUR });
+  await throttle(ctx, [{ name: `lookups by ${userId}`, limit, period: HOUR }]);
   const [imported] = await ctx.sql(FIND_RECORD, [country, plate]);
   const record = imported ?? (!ctx.settings.production && findSampleCar({ plate, country }));
   if (!record) throw new Refusal('not_found');
