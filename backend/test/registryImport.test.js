@@ -7,6 +7,7 @@ import { importRecords } from '../src/services/registry/importing.js';
 import { signIn } from './support/drivers.js';
 import { ok, refused } from './support/http.js';
 import { useServer } from './support/server.js';
+import { onPostgres } from './support/storage.js';
 import { fixture, runTool, scratchFolder } from './support/tool.js';
 
 const server = useServer();
@@ -213,4 +214,15 @@ test('an import that is stopped while it reads changes nothing', async () => {
   const watch = { signal: stopping.signal, onRead: () => stopping.abort() };
   await assert.rejects(load([fileOf(manyRows(3000))], null, watch), { name: 'AbortError' });
   assert.deepEqual(await stored(), []);
+});
+
+test('an import that is stopped while it saves leaves the old records or the new, never a mix', async () => {
+  await load([fileOf(manyRows(2500, 'Old'))]);
+  const stopping = new AbortController();
+  const watch = { signal: stopping.signal, onSave: () => stopping.abort() };
+  const outcome = await load([fileOf(manyRows(2500, 'New'))], null, watch).catch(
+    ({ name }) => name,
+  );
+  const makes = [...new Set((await stored()).map(([, , make]) => make))];
+  assert.deepEqual([outcome, makes], onPostgres ? ['AbortError', ['Old']] : [[], ['New']]);
 });

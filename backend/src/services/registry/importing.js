@@ -49,6 +49,22 @@ async function saveStages(stages, total, { signal, onSave }) {
 }
 
 /**
+ * A stop never leaves old and new records mixed. PostgreSQL takes the save back. A transaction would
+ * hold up an embedded server for as long as it ran, so there a save that has begun is finished.
+ */
+async function saveWhole({ settings }, execute, save, signal) {
+  if (!settings.DATABASE_URL) return save();
+  await execute('BEGIN');
+  try {
+    await save(signal);
+    await execute('COMMIT');
+  } catch (error) {
+    await execute('ROLLBACK');
+    throw error;
+  }
+}
+
+/**
  * Reads every file, and only then saves them, in order. `watch` has a `signal`, and the callbacks
  * `onSkip(file, { line, reason })`, `onRead(file, rows, share)` and `onSave(share)`. Returns a
  * `{ file, kind, imported, skipped }` for each file.
@@ -72,7 +88,8 @@ export const importRecords = (ctx, { files, ...options }, watch) =>
         tallies.push(tally);
       }
       const total = tallies.reduce((sum, { imported }) => sum + imported, 0);
-      await saveStages(stages, total, watch);
+      const save = (signal) => saveStages(stages, total, { ...watch, signal });
+      await saveWhole(ctx, execute, save, watch.signal);
       return tallies;
     } finally {
       for (const stage of stages) await stage.drop();

@@ -1,5 +1,4 @@
 // Rows wait in a temporary table until every file has been read, so a refused file changes nothing.
-// One long transaction would do that too, but would stop an embedded server for as long as it ran.
 import { randomUUID } from 'node:crypto';
 import { FUEL_OF_BITS } from './fuels.js';
 
