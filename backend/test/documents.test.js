@@ -54,6 +54,7 @@ function startUpload({ driver, car }, bytes) {
   });
   const part = (name) => `--edge\r\nContent-Disposition: form-data; name=${name}\r\n\r\n`;
   request.on('error', () => {});
+  request.write(`${part('clientId')}${randomUUID()}\r\n`);
   request.write(`${part('title')}Scan\r\n${part('type')}other\r\n${part('file; filename=scan')}`);
   request.write(bytes);
   const reply = new Promise((resolve) =>
@@ -181,7 +182,7 @@ test('repeats of an upload, even at once, make one document and one file', async
   assert.equal((await newFiles()).length, 1);
 });
 
-test('a vehicle takes no more than its limit of documents, even from uploads at once', async () => {
+test('a vehicle takes no more than its limit of documents, and says so before a file has arrived', async () => {
   const { driver, car, add, newFiles } = await keeper();
   const row = {
     userId: driver.id,
@@ -201,6 +202,12 @@ test('a vehicle takes no more than its limit of documents, even from uploads at 
   const replies = await Promise.all([add(), add(), add()]);
   const outcomes = replies.map(({ status, body }) => body.code ?? status);
   assert.deepEqual(outcomes.sort(), [201, 'document_limit', 'document_limit']);
+
+  const unfinished = startUpload({ driver, car }, fileOf('pdf'));
+  await refused(unfinished.reply, 422, 'document_limit');
+  unfinished.request.destroy();
+  const last = replies.find(({ status }) => status === 201).body;
+  assert.deepEqual(await ok(add(undefined, { clientId: last.clientId })), last);
   assert.equal((await newFiles()).length, 1);
 });
 

@@ -20,8 +20,8 @@ const explain = (error) =>
   error instanceof Refusal || error.syscall ? error : new Refusal('malformed');
 
 /**
- * Reads a multipart request, passing its `file` to `store(stream)` as it arrives. Resolves to the
- * checked fields plus what `store` gave, and never settles while `store` is still at work.
+ * Reads a multipart request, passing its `file` to `store(stream, fieldsSoFar)` as it arrives.
+ * Resolves to the checked fields plus what `store` gave, and never settles while `store` is at work.
  */
 export async function receiveUpload(req, res, schema, store) {
   if (req.get('content-length') > DOCUMENT_MAX_BYTES + JSON_MAX_BYTES) throw tooLarge();
@@ -33,7 +33,7 @@ export async function receiveUpload(req, res, schema, store) {
     const storage = {
       _handleFile(_req, { stream }, done) {
         stream.on('limit', () => stream.destroy(tooLarge()));
-        storing = store(stream);
+        storing = store(stream, { ...req.body });
         // multer reports a failure only after the rest of the body, which may be long in coming.
         storing.catch(settle);
         storing.then(() => done(null), done);

@@ -1,6 +1,7 @@
 import { MIME_BY_EXTENSION } from '@driver-messaging/common/documents';
 import { Refusal } from '@driver-messaging/common/errors';
 import { DOCUMENT_LINK_SECONDS, DOCUMENTS_PER_VEHICLE } from '@driver-messaging/common/limits';
+import { newDocument } from '@driver-messaging/common/schemas/garage';
 import { fileTypeFromBuffer } from 'file-type';
 import { SECOND } from '../../utils/time.js';
 import { inAccountTransaction } from '../locks.js';
@@ -9,7 +10,7 @@ import { requireVehicle } from '../vehicles.js';
 import { readEncrypted, writeEncrypted } from './encryptedFiles.js';
 import { DOCUMENTS } from './kinds.js';
 import { keepFile, sweepFiles, withNewFile } from './looseFiles.js';
-import { insertOnce, removeRecord, requireRecord } from './records.js';
+import { findRepeated, insertOnce, removeRecord, requireRecord } from './records.js';
 
 const LINK_PURPOSE = 'document link';
 const SAMPLE_BYTES = 4100;
@@ -32,15 +33,29 @@ async function storeContent(ctx, storageKey, stream) {
   return { storageKey, mime, sizeBytes };
 }
 
-/** `receive(store)` reads the upload, and resolves to its fields plus the result of `store(stream)`. */
+const isFull = async (db, vehicleId) =>
+  (await db.document.count({ where: { vehicleId } })) >= DOCUMENTS_PER_VEHICLE;
+
+/** A repeat succeeds even on a full vehicle, and a clientId that has not come yet may be one. */
+async function refuseUnlessRepeat(ctx, caller, fields) {
+  const { data: clientId } = newDocument.shape.clientId.safeParse(fields.clientId);
+  if (clientId && !(await findRepeated(ctx.db, caller, DOCUMENTS, clientId))) {
+    throw new Refusal('document_limit');
+  }
+}
+
+/** `receive(store)` reads the upload, and resolves to its fields plus the result of `store`. */
 export async function addDocument(ctx, caller, vehicleId, receive) {
   await requireVehicle(ctx.db, caller, vehicleId);
+  const full = await isFull(ctx.db, vehicleId);
   return withNewFile(ctx, async (storageKey) => {
-    const upload = await receive((stream) => storeContent(ctx, storageKey, stream));
+    const upload = await receive(async (stream, fieldsSoFar) => {
+      if (full) await refuseUnlessRepeat(ctx, caller, fieldsSoFar);
+      return storeContent(ctx, storageKey, stream);
+    });
     return inAccountTransaction(ctx, caller, (tx) =>
       insertOnce(tx, caller, DOCUMENTS, { ...upload, vehicleId }, async () => {
-        const count = await tx.document.count({ where: { vehicleId } });
-        if (count >= DOCUMENTS_PER_VEHICLE) throw new Refusal('document_limit');
+        if (await isFull(tx, vehicleId)) throw new Refusal('document_limit');
         await keepFile(tx, storageKey);
       }),
     ).then(DOCUMENTS.view);

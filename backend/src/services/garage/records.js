@@ -17,15 +17,16 @@ export async function requireRecord(db, { userId }, { model }, id) {
 const requireVehicleIfAny = (db, caller, vehicleId) =>
   vehicleId && requireVehicle(db, caller, vehicleId);
 
+export const findRepeated = (db, { userId }, { model }, clientId) =>
+  clientId && db[model].findFirst({ where: { userId, clientId } });
+
 /** Returns the row that `data.clientId` made before, or else runs `admit()` and makes it. */
-export async function insertOnce(tx, caller, { model }, data, admit) {
-  const { userId } = caller;
-  const { clientId } = data;
+export async function insertOnce(tx, caller, kind, data, admit) {
   await requireVehicleIfAny(tx, caller, data.vehicleId);
-  const first = clientId && (await tx[model].findFirst({ where: { userId, clientId } }));
+  const first = await findRepeated(tx, caller, kind, data.clientId);
   if (first) return first;
   await admit?.();
-  return tx[model].create({ data: { ...data, userId, createdAt: new Date() } });
+  return tx[kind.model].create({ data: { ...data, userId: caller.userId, createdAt: new Date() } });
 }
 
 export async function listRecords(ctx, caller, { model, keys, view }, { vehicleId, ...query }) {
