@@ -2,7 +2,7 @@
 import { AMOUNT_MAX } from './limits.js';
 import { parseTypedNumber } from './numbers.js';
 
-/** The currencies of the listed countries, and of those that their drivers travel to. */
+/** What the app offers: those of the listed countries, and of where their drivers travel to. */
 // prettier-ignore
 export const CURRENCIES = [
   'EUR', 'GBP', 'ALL', 'AUD', 'BAM', 'CAD', 'CHF', 'CZK', 'DKK', 'HUF', 'ISK', 'JPY', 'MAD',
@@ -10,7 +10,12 @@ export const CURRENCIES = [
 ];
 
 // From ISO 4217. Intl is no source for this: it differs from the standard and between phones.
-const WITHOUT_MINOR_UNIT = ['ISK', 'JPY'];
+// prettier-ignore
+const WITHOUT_MINOR_UNIT = [
+  'BIF', 'CLP', 'DJF', 'GNF', 'ISK', 'JPY', 'KMF', 'KRW', 'PYG', 'RWF', 'UGX', 'VND', 'VUV', 'XAF',
+  'XOF', 'XPF',
+];
+const IN_THOUSANDTHS = ['BHD', 'IQD', 'JOD', 'KWD', 'LYD', 'OMR', 'TND'];
 
 // prettier-ignore
 const OUTSIDE_THE_EURO = {
@@ -23,8 +28,16 @@ const SIGNS = {
   CZK: 'KČ', DKK: 'KR', NOK: 'KR', SEK: 'KR', PLN: 'ZŁ', UAH: '₴',
 };
 
-const decimalsOf = (currency) => (WITHOUT_MINOR_UNIT.includes(currency) ? 0 : 2);
+function decimalsOf(currency) {
+  if (WITHOUT_MINOR_UNIT.includes(currency)) return 0;
+  return IN_THOUSANDTHS.includes(currency) ? 3 : 2;
+}
+
 const inMajorUnits = (amountMinor, currency) => amountMinor / 10 ** decimalsOf(currency);
+
+/** Any ISO 4217 code. Hermes cannot list those, so a phone knows only the ones that it offers. */
+export const isCurrency = (code) =>
+  CURRENCIES.includes(code) || Boolean(Intl.supportedValuesOf?.('currency').includes(code));
 
 export const currencyOf = (country) => OUTSIDE_THE_EURO[country] ?? 'EUR';
 

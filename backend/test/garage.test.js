@@ -259,3 +259,28 @@ test("a car's expenses and totals go with the car, and with the account", async 
     );
   }
 });
+
+test('an expense may be in any ISO 4217 currency, up to a million of its own major unit', async () => {
+  const driver = await signIn(server);
+  const { id } = await driver.addCar();
+  const add = (currency, amountMinor) =>
+    driver.post(`/vehicles/${id}/expenses`, {
+      date: '2026-09-01',
+      category: 'tax',
+      currency,
+      amountMinor,
+    });
+
+  for (const [currency, most] of Object.entries({ KRW: 1e6, INR: 1e8, TND: 1e9 })) {
+    assert.equal((await ok(add(currency, most))).amountMinor, most);
+    await refused(add(currency, most + 1), 400, 'amount_range');
+  }
+  await refused(add('ZZZ', 100), 400, 'currency_unknown');
+});
+
+test('a UUID of any version is an id', async () => {
+  const driver = await signIn(server);
+  const id = '11111111-1111-1111-1111-111111111111';
+  assert.equal((await driver.addCar(undefined, { clientId: id })).clientId, id);
+  await refused(driver.post('/claims', { vehicleId: id }), 404, 'not_found');
+});

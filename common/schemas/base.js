@@ -25,7 +25,8 @@ export function parseInput(schema, input) {
   throw new Refusal(code in ERRORS ? code : 'invalid', { field: path.at(-1) });
 }
 
-export const id = z.uuid().toLowerCase();
+// Of any version and variant, as the database takes them.
+export const id = z.guid().toLowerCase();
 export const clientId = id.optional().meta({ description: 'Made by the caller; a repeat is safe' });
 export const instant = z.iso.datetime({ offset: true }).regex(/^2/);
 

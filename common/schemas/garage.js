@@ -3,7 +3,7 @@ import { EARLIEST_DATE, LATEST_DATE } from '../dates.js';
 import { DOCUMENT_TYPES } from '../documents.js';
 import { EXPENSE_CATEGORIES } from '../expenses.js';
 import { EXPENSE_NOTE_MAX_CHARACTERS, ODOMETER_MAX_KM, TITLE_MAX_CHARACTERS } from '../limits.js';
-import { amountIsInRange, CURRENCIES } from '../money.js';
+import { amountIsInRange, isCurrency } from '../money.js';
 import { LEAD_DAYS, REMINDER_TYPES } from '../reminders.js';
 import { isBlank } from '../text.js';
 import { clientId, id, optionalText, pageQuery, text } from './base.js';
@@ -57,8 +57,8 @@ const expenseFields = z.object({
     .string('currency_unknown')
     .trim()
     .toUpperCase()
-    .pipe(z.enum(CURRENCIES, 'currency_unknown'))
-    .meta({ description: CURRENCIES.join(', ') }),
+    .refine(isCurrency, 'currency_unknown')
+    .meta({ description: 'An ISO 4217 code' }),
   note: optionalText(EXPENSE_NOTE_MAX_CHARACTERS),
 });
 

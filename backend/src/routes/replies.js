@@ -3,7 +3,7 @@ import { QUICK_CODES } from '@driver-messaging/common/quickReplies';
 import { REPORT_REASONS } from '@driver-messaging/common/schemas/messaging';
 import { z } from 'zod';
 
-export const id = z.uuid();
+export const id = z.guid();
 export const time = z.iso.datetime();
 export const maybeText = z.string().nullable();
 export const named = (name, fields) => z.strictObject(fields).meta({ id: name });
