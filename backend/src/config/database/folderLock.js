@@ -72,7 +72,8 @@ export async function lockDataFolder({ DATA_DIR }) {
   const tryLock = process.platform === 'win32' ? tryPipe : trySocket;
   const unlock = await tryLock(folder).catch(({ code }) => {
     throw new OperatorError(
-      `Cannot lock ${folder} (${code}). DATA_DIR must be writable and on a local disk.`,
+      `Cannot lock ${folder} (${code}). Set DATA_DIR to a writable folder on a local disk that ` +
+        'allows Unix sockets, which shared and Windows drives often do not.',
     );
   });
   if (unlock) return unlock;
