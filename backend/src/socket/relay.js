@@ -2,6 +2,7 @@
 // socket.io's own adapter makes a database trip for every event even with no other process, can
 // reorder events, and does not say when it has lost some.
 import { setTimeout as pause } from 'node:timers/promises';
+import pLimit from 'p-limit';
 import pg from 'pg';
 import { connectionOptions } from '../config/database/postgres.js';
 import { SECOND } from '../utils/time.js';
@@ -28,8 +29,12 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
   const allAware = new AbortController();
   let open = false;
 
+  // Notes and the watch share the connection, which takes one query at a time.
+  const inTurn = pLimit(1);
+  const query = (connection, text, values) => inTurn(() => connection.query(text, values));
+
   const findPeers = async (connection) =>
-    (await connection.query(FIND_PEERS, [SERVER_NAME])).rows.map((row) => row.pid);
+    (await query(connection, FIND_PEERS, [SERVER_NAME])).rows.map((row) => row.pid);
 
   function hear(connection, { processId, payload }) {
     if (processId === connection.processID) return;
@@ -79,7 +84,8 @@ export async function openRelay({ settings, log }, { serving, onEvent, onGap }) 
     while (unsent.length > 0) {
       const [connection, notes] = [client, unsent];
       unsent = [];
-      await connection?.query(NOTIFY, [CHANNEL, notes]).catch((error) => drop(connection, error));
+      if (!connection) continue;
+      await query(connection, NOTIFY, [CHANNEL, notes]).catch((error) => drop(connection, error));
     }
     sending = null;
   }
