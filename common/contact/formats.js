@@ -57,7 +57,7 @@ const dateWith = (year) => (mark) =>
 /** No phone number is written so. */
 export const FIRM = 3;
 /** Its own shape or unit speaks for it. */
-export const SHAPED = 2;
+const SHAPED = 2;
 /** A word nearby names it. */
 export const NAMED = 1;
 /** Only its value or a word such as "at" speaks for it, as for many a group of a phone number. */

@@ -9,7 +9,7 @@ export const PUNCTUATED = 1;
 export const CONNECTED = 2;
 /** One other word, which belongs to neither number. */
 export const FILLED = 3;
-export const APART = 4;
+const APART = 4;
 
 const ENDS_PHRASE = /[,;.!?:] |[€£$%]| \+ /;
 const ENDS_IN = '(?<=(?:ends|ending|eindigt) )(?:in|on|op)';

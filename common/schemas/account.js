@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { findContact } from '../contact.js';
 import { NICKNAME_MAX_CHARACTERS, NICKNAME_MIN_CHARACTERS } from '../limits.js';
 import { isReservedNickname, tidyNickname } from '../nicknames.js';
 import { countCharacters } from '../text.js';
 import { country, text } from './base.js';
+import { contactProblem } from './messaging.js';
 
 export const email = z
   .string('email_invalid')
@@ -19,8 +19,8 @@ const code = z
   .regex(/^\d{6}$/, 'code_format');
 
 function nicknameProblem(value) {
-  const contact = findContact(value);
-  if (contact) return `contact_${contact}`;
+  const contact = contactProblem(value);
+  if (contact) return contact;
   const length = countCharacters(value);
   if (length < NICKNAME_MIN_CHARACTERS || length > NICKNAME_MAX_CHARACTERS) {
     return 'nickname_length';

@@ -27,10 +27,7 @@ export const vehicleDetails = z.object({
     .meta({ description: FUELS.join(', ') }),
 });
 
-export const claimablePlate = plate.refine(
-  (value) => !plateIsPhoneNumber(value ?? ''),
-  'plate_is_phone',
-);
+const claimablePlate = plate.refine((value) => !plateIsPhoneNumber(value ?? ''), 'plate_is_phone');
 
 export const newVehicle = vehicleDetails.extend({
   clientId,

@@ -1,6 +1,6 @@
 import { OperatorError } from '../utils/OperatorError.js';
 
-export const EXIT_FAILED = 1;
+const EXIT_FAILED = 1;
 export const EXIT_USAGE = 2;
 
 function describe(error) {

@@ -9,6 +9,7 @@ import { alerted, randomPlate, signIn } from '../support/drivers.js';
 import { ok, refused, request } from '../support/http.js';
 import { startMailbox } from '../support/mailbox.js';
 import { createSite, usePostgres } from '../support/sites.js';
+import { atOnce } from '../support/threads.js';
 import { eventually } from '../support/waiting.js';
 
 const PER_MINUTE = 30;
@@ -34,7 +35,6 @@ after(async () => {
 
 const via = (index, { token }, method, route, body) =>
   request(servers[index % servers.length].url, method, route, { token, body });
-const times = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
 const count = (replies, status) => replies.filter((reply) => reply.status === status).length;
 
 test('servers that start together on an empty database migrate once and share one secret', async () => {
@@ -47,7 +47,7 @@ test('servers that start together on an empty database migrate once and share on
     ['secret.key'],
   );
   const driver = await signIn(first);
-  assert.equal(count(await times(3, (index) => via(index, driver, 'GET', '/account')), 200), 3);
+  assert.equal(count(await atOnce(3, (index) => via(index, driver, 'GET', '/account')), 200), 3);
 });
 
 test('a server with another secret refuses to join, and says what to do', async () => {
@@ -62,7 +62,7 @@ test('messages reach every server once and in order, and receipts come back', as
   const { holder, sender, conversation } = await alerted(first);
   const conversationId = conversation.id;
   const writing = await holder.connect(first);
-  const phones = await times(3, (index) => sender.connect(servers[index]));
+  const phones = await atOnce(3, (index) => sender.connect(servers[index]));
   const texts = [...'abcdefghijklmnopqrst'].map((letter) => `Note ${letter}`);
   const answers = await Promise.all(
     texts.map((body) => writing.call('send', { conversationId, body })),
@@ -85,25 +85,25 @@ test('limits and client ids are exact when requests race through every server', 
   const send = (index, message) =>
     via(index, holder, 'POST', `/conversations/${conversation.id}/messages`, message);
   const clientId = randomUUID();
-  const repeats = await times(9, (index) => ok(send(index, { clientId, body: 'Once' })));
+  const repeats = await atOnce(9, (index) => ok(send(index, { clientId, body: 'Once' })));
   assert.equal(new Set(repeats.map(({ id }) => id)).size, 1);
-  const sends = await times(60, (index) => send(index, { body: 'Hello' }));
+  const sends = await atOnce(60, (index) => send(index, { body: 'Hello' }));
   assert.deepEqual([count(sends, 201), count(sends, 429)], [PER_MINUTE - 1, 61 - PER_MINUTE]);
 
   const starter = await signIn(first);
   const message = { quickCode: 'lights_on' };
-  const starts = await times(18, (index) =>
+  const starts = await atOnce(18, (index) =>
     via(index, starter, 'POST', '/conversations', { plate: randomPlate(), country: 'FR', message }),
   );
   assert.deepEqual([count(starts, 201), count(starts, 429)], [10, 8]);
 
   const email = `${randomUUID()}@example.com`;
-  const codes = await times(9, (index) => via(index, {}, 'POST', '/auth/code', { email }));
+  const codes = await atOnce(9, (index) => via(index, {}, 'POST', '/auth/code', { email }));
   assert.deepEqual([count(codes, 200), mailbox.to(email).length], [5, 5]);
 
   const car = { plate: randomPlate(), country: 'FR' };
-  const rivals = await times(6, () => signIn(first));
-  const claims = await times(6, (index) => via(index, rivals[index], 'POST', '/vehicles', car));
+  const rivals = await atOnce(6, () => signIn(first));
+  const claims = await atOnce(6, (index) => via(index, rivals[index], 'POST', '/vehicles', car));
   assert.deepEqual([count(claims, 201), count(claims, 409)], [1, 5]);
 });
 
@@ -134,7 +134,7 @@ test('a document stored through one server opens and is deleted through the othe
 });
 
 test('with the jobs running on every server, each waiting message is mailed once', async () => {
-  const holders = (await times(25, () => alerted(first))).map(({ holder }) => holder);
+  const holders = (await atOnce(25, () => alerted(first))).map(({ holder }) => holder);
   const theirs = ['"userId" = ANY ($1::uuid[])', [holders.map(({ id }) => id)]];
   await sql(`UPDATE "Party" SET "mailDueAt" = 'epoch' WHERE ${theirs[0]}`, theirs[1]);
   const unmailed = () => sql(`SELECT FROM "Party" WHERE NOT mailed AND ${theirs[0]}`, theirs[1]);

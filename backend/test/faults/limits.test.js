@@ -14,6 +14,7 @@ import { alerted, randomPlate, signIn } from '../support/drivers.js';
 import { ok, refused, request } from '../support/http.js';
 import { connectTcp, connectWebSocket, requestHead } from '../support/rawClients.js';
 import { createSite, holdAccount, useBothDatabases } from '../support/sites.js';
+import { atOnce } from '../support/threads.js';
 import { eventually } from '../support/waiting.js';
 
 const CAPPED = { nodeArgs: ['--max-old-space-size=160'] };
@@ -43,10 +44,10 @@ async function startCapped(t, url, env) {
 describe('limits', { concurrency: 2 }, () => {
   test('headers that never end are dropped, and hold nobody up', async (t) => {
     const { site, holder, assertUnharmed } = await startCapped(t, postgresUrl);
-    const slow = await Promise.all(times(100, () => connectTcp(site.url)));
+    const slow = await atOnce(100, () => connectTcp(site.url));
     for (const { socket } of slow) socket.write('GET /health HTTP/1.1\r\nHost: te');
     const nameless = await connectWebSocket(site.url);
-    const trickles = await Promise.all(times(20, () => connectTcp(site.url)));
+    const trickles = await atOnce(20, () => connectTcp(site.url));
     for (const { socket } of trickles) {
       socket.write(`${requestHead('PATCH /account', holder, 'Content-Length: 100')}{`);
     }
@@ -131,7 +132,7 @@ describe('limits', { concurrency: 2 }, () => {
 
       await t.test('an account has twenty live connections', async () => {
         const driver = await signIn(site);
-        const lives = await Promise.all(times(20, () => driver.connect()));
+        const lives = await atOnce(20, () => driver.connect());
         await assert.rejects(driver.connect(), ({ data }) => data.code === 'limit_requests');
         for (const { socket } of lives) socket.close();
       });
@@ -144,7 +145,7 @@ describe('limits', { concurrency: 2 }, () => {
           ...times(100, () => ok(holder.send(conversation, 'Hello'))),
         ]);
         assert.equal(new Set(answers.map(({ id }) => id)).size, 200);
-        await Promise.all(times(100, () => ok(request(site.url, 'GET', '/health'))));
+        await atOnce(100, () => ok(request(site.url, 'GET', '/health')));
         live.socket.close();
       });
 
@@ -177,11 +178,11 @@ describe('limits', { concurrency: 2 }, () => {
       assert.equal(error.code, code);
     }
     await assertRefusedBothWays(sender, 'limit_unanswered');
-    await Promise.all(times(2, () => ok(holder.send(conversation, 'Coming'))));
+    await atOnce(2, () => ok(holder.send(conversation, 'Coming')));
     await assertRefusedBothWays(holder, 'limit_per_minute');
     await refused(sender.compose(randomPlate()), 429, 'limit_conversations');
 
-    await Promise.all(times(VEHICLES_PER_ACCOUNT - 1, () => holder.addCar()));
+    await atOnce(VEHICLES_PER_ACCOUNT - 1, () => holder.addCar());
     const oneMore = holder.post('/vehicles', { plate: randomPlate(), country: 'FR' });
     await refused(oneMore, 422, 'vehicle_limit');
 

@@ -7,7 +7,7 @@ const PATTERNS = ROUTES.map((route) => [
   route,
 ]);
 
-export const findRoute = (method, path) =>
+const findRoute = (method, path) =>
   PATTERNS.find(([pattern]) => pattern.test(`${method} ${path.split('?')[0]}`))?.[1];
 
 function checkAgainstSchema(method, path, { status, body }) {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
-const ENTRY = fileURLToPath(new URL('../../index.js', import.meta.url));
+export const ENTRY = fileURLToPath(new URL('../../index.js', import.meta.url));
 const READY = /^Open (\S+)\/app\/$/m;
 const INHERITED = ['PATH', 'HOME', 'TZ', 'TMPDIR', 'SystemRoot'];
 

@@ -1,6 +1,7 @@
 import { after } from 'node:test';
 import pg from 'pg';
 import { startPostgres } from '../../../scripts/lib/postgres.js';
+import { BRIEF_RUN_FLAGS } from './briefRuns.js';
 import { launchServerProcess } from './process.js';
 import { TEST_ENV } from './server.js';
 import { createStorage } from './storage.js';
@@ -41,7 +42,8 @@ export async function createSite(t, postgresUrl, settings) {
   });
 
   function launch(moreEnv, options) {
-    const server = launchServerProcess({ ...env, ...moreEnv }, options);
+    const nodeArgs = [...BRIEF_RUN_FLAGS, ...(options?.nodeArgs ?? [])];
+    const server = launchServerProcess({ ...env, ...moreEnv }, { ...options, nodeArgs });
     endings.push(server.kill);
     const logged = (message) => linesOf(server.output()).filter(({ msg }) => msg === message);
     const waitForLog = (message) => eventually(() => logged(message)[0], `the log: ${message}`);

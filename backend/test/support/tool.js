@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-
-const ENTRY = fileURLToPath(new URL('../../index.js', import.meta.url));
+import { BRIEF_RUN_FLAGS } from './briefRuns.js';
+import { ENTRY } from './process.js';
 
 export const fixture = (name) => fileURLToPath(new URL(`../fixtures/${name}`, import.meta.url));
 
@@ -20,8 +20,12 @@ export function scratchFolder() {
 export const runTool = (env, ...args) =>
   new Promise((resolve) => {
     const options = { cwd: tmpdir(), env: { TZ: process.env.TZ, ...env } };
-    execFile(process.execPath, [ENTRY, ...args], options, (error, stdout, stderr) =>
-      resolve({ code: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
+    execFile(
+      process.execPath,
+      [...BRIEF_RUN_FLAGS, ENTRY, ...args],
+      options,
+      (error, stdout, stderr) =>
+        resolve({ code: error ? (error.code ?? error.signal) : 0, stdout, stderr }),
     );
   });
 

@@ -6,6 +6,7 @@ import { ok } from './http.js';
 import { eventually } from './waiting.js';
 
 const WRITERS = 8;
+const RETRY_AFTER = 200;
 const MOST_MESSAGES_EACH = 5000;
 
 // Both ways give the message, or { error }, or reject when the connection breaks.
@@ -60,7 +61,7 @@ export async function startTraffic(t, site) {
           break;
         }
         if (answer.error) refusals.add(answer.error.code);
-        await pause(20);
+        await pause(RETRY_AFTER);
       }
     }
   }

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { readSecret } from '../../config/secrets.js';
 import { giveWay } from '../../utils/turns.js';
-import { documentsFolder } from '../garage/encryptedFiles.js';
+import { pathOf } from '../garage/encryptedFiles.js';
 import { writeArchive } from './archive.js';
 import { FORMAT, MANIFEST, TOTALS } from './format.js';
 import { withSnapshot } from './snapshot.js';
@@ -17,7 +16,7 @@ async function addDocuments(ctx, rows, add, totals, { signal, onMissingFile }) {
   const kept = [];
   for (const row of rows) {
     const { id, storageKey } = JSON.parse(row);
-    const file = path.join(documentsFolder(ctx.settings), storageKey);
+    const file = pathOf(ctx, storageKey);
     const content = await readFile(file, { signal }).catch(orNullIfAbsent);
     if (content) {
       await add(`documents/${storageKey}`, content);

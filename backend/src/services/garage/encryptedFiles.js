@@ -14,7 +14,7 @@ const TAG_BYTES = 16;
 
 export const documentsFolder = (settings) => path.join(settings.DATA_DIR, 'documents');
 
-const pathOf = (ctx, storageKey) => path.join(documentsFolder(ctx.settings), storageKey);
+export const pathOf = (ctx, storageKey) => path.join(documentsFolder(ctx.settings), storageKey);
 const keyOf = (ctx) => ctx.secrets.key('documents');
 
 export const removeFile = (ctx, storageKey) => rm(pathOf(ctx, storageKey), { force: true });

@@ -19,7 +19,7 @@ function admissionYear(cell) {
  * The kinds of file. Each column has its header's names, and `read(cell, options)`. `finish` sees the
  * whole record. In a layout that `gathers`, a plate may have several rows.
  */
-export const LAYOUTS = [
+const LAYOUTS = [
   {
     kind: 'Dutch vehicles',
     country: 'NL',
