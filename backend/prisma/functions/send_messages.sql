@@ -72,7 +72,8 @@ BEGIN
       LIMIT 1
     ) oldest ON true
   ), stored AS MATERIALIZED (
-    SELECT *, "recipientId" IS NOT NULL AND NOT withheld AS reaches
+    -- "reached" names the side that gets the message, and is null if none does.
+    SELECT *, CASE WHEN "recipientId" IS NOT NULL AND NOT withheld THEN NOT starter END AS reached
     FROM judged WHERE outcome = 'stored'
   ), inserted AS (
     INSERT INTO "Message" (
@@ -82,17 +83,17 @@ BEGIN
     FROM stored
   ), counted AS (
     UPDATE "User" u SET "sentCount" = s."sendNumber" FROM stored s WHERE u.id = s."userId"
-  ), listed AS (
+  ), marked AS (
     UPDATE "Party" p SET
-      "listedAt" = s."createdAt",
       "sentCount" = p."sentCount" + (p.starter = s.starter)::int,
-      "sentUpTo" = CASE WHEN p.starter = s.starter THEN s."createdAt" ELSE p."sentUpTo" END,
-      "receivedUpTo" = CASE WHEN p.starter = s.starter THEN p."receivedUpTo" ELSE s."createdAt" END,
+      "sentUpTo" = CASE p.starter WHEN s.starter THEN s."createdAt" ELSE p."sentUpTo" END,
+      "offeredUpTo" = CASE p.starter WHEN s.starter THEN p."offeredUpTo" ELSE s."createdAt" END,
+      "receivedUpTo" = CASE p.starter WHEN s.reached THEN s."createdAt" ELSE p."receivedUpTo" END,
+      "listedAt" = CASE WHEN p.starter IN (s.starter, s.reached) THEN s."createdAt" ELSE p."listedAt" END,
       "mailDueAt" = coalesce(
-        p."mailDueAt", CASE WHEN p.starter <> s.starter AND NOT p.mailed THEN mail_due END
+        p."mailDueAt", CASE WHEN p.starter = s.reached AND NOT p.mailed THEN mail_due END
       )
-    FROM stored s
-    WHERE p."conversationId" = s."conversationId" AND (p.starter = s.starter OR s.reaches)
+    FROM stored s WHERE p."conversationId" = s."conversationId"
   )
   SELECT json_agg(
     CASE outcome

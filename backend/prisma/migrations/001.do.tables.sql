@@ -111,6 +111,7 @@ CREATE TABLE "Party" (
     "leftReason" TEXT,
     "sentCount" INTEGER NOT NULL DEFAULT 0,
     "sentUpTo" TIMESTAMPTZ(3),
+    "offeredUpTo" TIMESTAMPTZ(3),
     "receivedUpTo" TIMESTAMPTZ(3),
     "listedAt" TIMESTAMPTZ(3),
     "hiddenUpTo" TIMESTAMPTZ(3),

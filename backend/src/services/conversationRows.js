@@ -7,10 +7,10 @@ const visibleTo = (userId) => `(m."senderId" = ${userId} OR NOT m.withheld)`;
 const sidesOf = (parties) => `
   SELECT c.id, c."targetPlate", c."targetCountry", c."expiresAt", c."closedAt",
     me."userId", me.starter, me.plate, me."leftReason", me."listedAt", me."hiddenUpTo",
-    me."seenUpTo", me."receivedUpTo", me."deliveredUpTo",
+    me."seenUpTo", me."offeredUpTo", me."receivedUpTo", me."deliveredUpTo",
     greatest(me."sentUpTo", me."receivedUpTo") AS "lastMessageAt",
     other."userId" AS "otherUserId", other.plate AS "otherPlate",
-    other."leftReason" AS "otherLeftReason", other."sentUpTo" AS "otherSentUpTo",
+    other."leftReason" AS "otherLeftReason",
     other."deliveredUpTo" AS "otherDeliveredUpTo", other."readUpTo" AS "otherReadUpTo",
     (SELECT nickname FROM "User" WHERE id = other."userId") AS "otherNickname",
     (SELECT true FROM "Block" WHERE "conversationId" = c.id AND "blockerId" = me."userId") AS blocked,

@@ -1,28 +1,34 @@
 import { readCursor, toPage } from '../utils/paging.js';
 import { findInboxSides, findMessages, requireSide } from './conversationRows.js';
 import { lockConversations, sqlIn } from './locks.js';
-import { markDelivered, markInboxDelivered } from './receipts.js';
+import { markDelivered } from './receipts.js';
 import { changedEvent, conversationView, messageView } from './views.js';
 
-const COUNT_UNREAD = `
-  SELECT count(*)::int AS unread FROM "Party"
-  WHERE "userId" = $1 AND "receivedUpTo" > coalesce("seenUpTo", '-infinity')`;
+const INBOX_SUMMARY = `
+  SELECT count(*) FILTER (WHERE "receivedUpTo" > coalesce("seenUpTo", '-infinity'))::int AS unread,
+    json_agg("conversationId") FILTER (
+      WHERE "offeredUpTo" > coalesce("deliveredUpTo", '-infinity')
+    ) AS undelivered
+  FROM "Party" WHERE "userId" = $1`;
 
+/** Fetching any page shows that the app is there, so it delivers the whole inbox. */
 export async function listConversations(ctx, caller, { cursor, limit }) {
   const keys = ['listedAt', 'id'];
   const before = readCursor(cursor, keys);
-  if (!before) await markInboxDelivered(ctx, caller);
-  const [sides, [{ unread }]] = await Promise.all([
+  const [sides, [{ unread, undelivered }]] = await Promise.all([
     findInboxSides(ctx.sql, caller.userId, { before, count: limit + 1 }),
-    ctx.sql(COUNT_UNREAD, [caller.userId]),
+    ctx.sql(INBOX_SUMMARY, [caller.userId]),
   ]);
+  await Promise.all(
+    (undelivered ?? []).map((conversationId) => markDelivered(ctx, caller, { conversationId })),
+  );
   return { ...toPage(sides, { limit, keys, view: conversationView }), unread };
 }
 
 /** The caller's side of a conversation whose messages they are about to be given. */
 async function fetchSide(ctx, caller, conversationId) {
   const side = await requireSide(ctx.sql, caller.userId, conversationId);
-  if (side.otherSentUpTo > side.deliveredUpTo) await markDelivered(ctx, caller, { conversationId });
+  if (side.offeredUpTo > side.deliveredUpTo) await markDelivered(ctx, caller, { conversationId });
   return side;
 }
 

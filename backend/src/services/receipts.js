@@ -3,16 +3,6 @@ import { createBatcher } from '../utils/batcher.js';
 import { unreadMailDueAt } from './unreadMail.js';
 import { changedEvent, receiptEvent } from './views.js';
 
-const UNDELIVERED = `
-  SELECT me."conversationId" FROM "Party" me
-  WHERE me."userId" = $1 AND (
-    SELECT other."sentUpTo" > coalesce(me."deliveredUpTo", '-infinity') AND NOT EXISTS (
-      SELECT FROM "Block" WHERE "blockerId" = me."userId" AND "blockedUserId" = other."userId"
-    )
-    FROM "Party" other
-    WHERE other."conversationId" = me."conversationId" AND other.starter = NOT me.starter
-  )`;
-
 export const createReceiptQueue = (ctx) =>
   createBatcher({
     lanes: 1,
@@ -43,8 +33,3 @@ async function recordReceipt(ctx, { userId }, { conversationId, upTo }, read) {
 
 export const markDelivered = (ctx, caller, receipt) => recordReceipt(ctx, caller, receipt, false);
 export const markRead = (ctx, caller, receipt) => recordReceipt(ctx, caller, receipt, true);
-
-export async function markInboxDelivered(ctx, caller) {
-  const undelivered = await ctx.sql(UNDELIVERED, [caller.userId]);
-  await Promise.all(undelivered.map((receipt) => markDelivered(ctx, caller, receipt)));
-}
