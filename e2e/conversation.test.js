@@ -66,6 +66,7 @@ test('a phone number is stopped while typing, also when it is split, and the dra
   const page = await world.phone(holder, { route });
   await say(page, '07700');
   await see(page, '07700');
+  assert.equal(await page.evaluate(() => document.activeElement.ariaLabel), 'Write a message');
   await field(page, 'Write a message').fill('900123');
   await see(page, NO_PHONES);
   assert.ok(await button(page, 'Send').isDisabled());

@@ -20,6 +20,9 @@ import { QuickReplyBar } from './QuickReplyBar';
 
 const COUNT_SHOWN_FROM = 240;
 
+// A browser would move the focus to Send, which closes the keyboard after every message.
+const keepFocus = (event) => event.preventDefault();
+
 /** Its ref has `takeBack(text)`, which puts a refused text back to be edited. */
 export function Composer({ conversation, thread, ref }) {
   const { t } = useTranslation('messages');
@@ -48,9 +51,7 @@ export function Composer({ conversation, thread, ref }) {
 
   return (
     <View>
-      <View style={text !== '' && styles.hidden}>
-        <QuickReplyBar conversation={conversation} answered={Boolean(thread.newestReply)} />
-      </View>
+      <QuickReplyBar conversation={conversation} answered={Boolean(thread.newestReply)} />
       <View style={styles.bar}>
         <FieldError code={error} />
         <View style={styles.line}>
@@ -72,6 +73,7 @@ export function Composer({ conversation, thread, ref }) {
               icon="arrow-up"
               label={t('send')}
               disabled={Boolean(problem)}
+              onMouseDown={keepFocus}
               onPress={sendText}
             />
           </View>
@@ -82,8 +84,6 @@ export function Composer({ conversation, thread, ref }) {
 }
 
 const styles = StyleSheet.create({
-  // Hidden rather than removed, since building it again would delay the bubble after Send.
-  hidden: { display: 'none' },
   bar: { gap: 6, paddingHorizontal: space.gutter, paddingBottom: space.row, paddingTop: 2 },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   input: {
