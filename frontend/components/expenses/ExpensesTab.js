@@ -4,6 +4,7 @@ import { currencyOf } from '@driver-messaging/common/money';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSession } from '../../context/SessionContext';
+import { useNextPage } from '../../hooks/useNextPage';
 import { useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { formatAmount } from '../../utils/garageFormat';
@@ -46,6 +47,7 @@ export function ExpensesTab({ vehicle }) {
   const today = useToday();
   const { query, rows, totals } = useRecords('expenses', vehicle.id);
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const loadMore = useNextPage(query);
   const olderPages = { error, isFetching, refetch: fetchNextPage };
 
   return (
@@ -65,7 +67,7 @@ export function ExpensesTab({ vehicle }) {
           <ExpenseCard expense={row} onPress={edit} />
         )
       }
-      onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
+      onEndReached={loadMore}
       ListFooterComponent={hasNextPage ? <QueryState query={olderPages} /> : null}
     />
   );

@@ -15,12 +15,14 @@ import { MoreRows } from '../../../components/messages/MoreRows';
 import { OfflineStrip } from '../../../components/messages/OfflineStrip';
 import { useDrafts } from '../../../hooks/useDrafts';
 import { useInbox } from '../../../hooks/useInbox';
+import { useNextPage } from '../../../hooks/useNextPage';
 import { useProfile } from '../../../hooks/useProfile';
 import { useVehicles } from '../../../hooks/useVehicles';
 
 export default function MessagesTab() {
   const { t } = useTranslation('messages');
   const { query, rows } = useInbox();
+  const loadMore = useNextPage(query);
   const draftOf = useDrafts();
   const hasCar = useVehicles().data?.length > 0;
   const wantsAlerts = useProfile().data?.notifyMessages;
@@ -33,12 +35,6 @@ export default function MessagesTab() {
       style={!empty && styles.banner}
     />
   );
-  async function loadMore() {
-    // Asking during a refetch only joins that refetch.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
     <Screen
       tab
@@ -72,7 +68,9 @@ export default function MessagesTab() {
           renderItem={({ item }) => <InboxRow row={item} draft={draftOf(item.conversation)} />}
           ListHeaderComponent={banner || null}
           ListFooterComponent={
-            query.hasNextPage ? <MoreRows failed={query.isError} onRetry={loadMore} /> : null
+            query.hasNextPage ? (
+              <MoreRows failed={query.isError} onRetry={() => query.fetchNextPage()} />
+            ) : null
           }
           onEndReached={loadMore}
         />
