@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { createSignal } from '../../utils/signal';
 import { isPassing } from '../apiError';
 import { createEntries } from './entries';
@@ -40,10 +41,16 @@ export function createOutbox({ storage, kinds, context }) {
     return failures > 0 ? 'waiting' : 'sending';
   }
 
+  // `tried` is left out because it changes just after a tap, and must not redraw the screen again.
   function publish() {
-    snapshot = entries
+    const shown = entries
       .all()
-      .map((entry) => ({ ...entry, status: statusOf(entry), resumesAt: pauseOf(entry) }));
+      .map(({ tried: _tried, ...entry }) => ({
+        ...entry,
+        status: statusOf(entry),
+        resumesAt: pauseOf(entry),
+      }));
+    snapshot = replaceEqualDeep(snapshot, shown);
     changes.emit();
   }
 
