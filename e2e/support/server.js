@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { BRIEF_RUN_FLAGS } from '../../backend/test/support/briefRuns.js';
 import { startServerProcess } from '../../backend/test/support/process.js';
 import { toolSays } from '../../backend/test/support/tool.js';
 import { driversOf } from './drivers.js';
@@ -17,7 +18,7 @@ export async function startServer(settings) {
     ...GENEROUS,
     ...settings,
   };
-  let running = await startServerProcess(env);
+  let running = await startServerProcess(env, { nodeArgs: BRIEF_RUN_FLAGS });
 
   const url = () => running.url;
 
@@ -30,7 +31,7 @@ export async function startServer(settings) {
     async restart(whileDown) {
       await running.kill();
       await whileDown?.();
-      running = await startServerProcess(env);
+      running = await startServerProcess(env, { nodeArgs: BRIEF_RUN_FLAGS });
     },
 
     async close() {
