@@ -15,6 +15,29 @@ const notAmong = (messages) => {
   return (entry) => !arrived.has(entry.payload.message.clientId);
 };
 
+const rowOf = (message, startsDay, follows) => ({
+  id: message.clientId ?? message.id,
+  message,
+  startsDay,
+  follows,
+});
+
+// The list redraws a row whose object is new, so one that has not changed is kept.
+const madeRows = new WeakMap();
+
+function rowAfter(previous, message) {
+  const made = madeRows.get(message);
+  if (made?.previous === previous) return made.row;
+  const startsDay = !isSameDay(previous.createdAt, message.createdAt);
+  const follows =
+    !startsDay &&
+    previous.mine === message.mine &&
+    new Date(message.createdAt) - new Date(previous.createdAt) < SAME_BREATH_MS;
+  const row = rowOf(message, startsDay, follows);
+  madeRows.set(message, { previous, row });
+  return row;
+}
+
 /**
  * A thread's rows, oldest first: the server's messages in its order, then those still in the outbox.
  * A row keeps its key when its message arrives.
@@ -27,12 +50,7 @@ export function threadRows({ items, next }, entries) {
   return messages.map((message, index) => {
     const previous = messages[index - 1];
     // Leaving out a separator that an older page might take away keeps the list from jumping.
-    const startsDay = previous ? !isSameDay(previous.createdAt, message.createdAt) : !next;
-    const follows =
-      !startsDay &&
-      previous?.mine === message.mine &&
-      new Date(message.createdAt) - new Date(previous.createdAt) < SAME_BREATH_MS;
-    return { id: message.clientId ?? message.id, message, startsDay, follows };
+    return previous ? rowAfter(previous, message) : rowOf(message, !next, false);
   });
 }
 

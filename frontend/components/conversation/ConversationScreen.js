@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { useMarkRead } from '../../hooks/useMarkRead';
 import { useOutbox } from '../../hooks/useOutbox';
 import { useThread } from '../../hooks/useThread';
@@ -17,10 +17,13 @@ export function ConversationScreen({ conversation, waiting }) {
   const thread = useThread(conversation, waiting);
   useMarkRead(conversation, thread.newestReply);
 
-  function edit({ body, entry }) {
-    composer.current.takeBack(body);
-    outbox.withdraw(entry.id);
-  }
+  const edit = useCallback(
+    ({ body, entry }) => {
+      composer.current.takeBack(body);
+      outbox.withdraw(entry.id);
+    },
+    [outbox],
+  );
 
   return (
     <Screen

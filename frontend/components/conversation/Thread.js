@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState, IconButton, QueryState, shadow, size, space } from '../kit';
@@ -34,6 +34,11 @@ export function Thread({ thread, expired, onEdit }) {
   // eslint-disable-next-line react-hooks/exhaustive-deps -- effect events are not dependencies
   useEffect(() => void loadIfAtTop(), [hasOlder]);
 
+  const renderRow = useCallback(
+    ({ item }) => <MessageRow {...item} expired={expired} onEdit={item.message.entry && onEdit} />,
+    [expired, onEdit],
+  );
+
   function track({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     setAtTop(contentOffset.y < NEAR_END_PX);
     setAway(contentSize.height - layoutMeasurement.height - contentOffset.y > NEAR_END_PX);
@@ -55,9 +60,7 @@ export function Thread({ thread, expired, onEdit }) {
         testID="thread"
         data={rows}
         keyExtractor={idOf}
-        renderItem={({ item }) => (
-          <MessageRow {...item} expired={expired} onEdit={item.message.entry && onEdit} />
-        )}
+        renderItem={renderRow}
         maintainVisibleContentPosition={CHAT_POSITION}
         onStartReached={loadOlder}
         onStartReachedThreshold={0.5}

@@ -43,13 +43,11 @@ export function createOutbox({ storage, kinds, context }) {
 
   // `tried` is left out because it changes just after a tap, and must not redraw the screen again.
   function publish() {
-    const shown = entries
-      .all()
-      .map(({ tried: _tried, ...entry }) => ({
-        ...entry,
-        status: statusOf(entry),
-        resumesAt: pauseOf(entry),
-      }));
+    const shown = entries.all().map(({ tried: _tried, ...entry }) => ({
+      ...entry,
+      status: statusOf(entry),
+      resumesAt: pauseOf(entry),
+    }));
     snapshot = replaceEqualDeep(snapshot, shown);
     changes.emit();
   }
