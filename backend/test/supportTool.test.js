@@ -80,6 +80,7 @@ test('a released plate closes its conversations at once and is free for its real
   const typed = car.plate.toLowerCase().replace(/^.../, '$& - ');
   assert.match(await says('claims', 'release', typed, '--country', 'fr'), RegExp(holder.id));
   for (const live of lives) await live.waitFor('changed');
+  await lives[0].waitFor('resync');
   assert.equal((await holder.view(conversation)).closedReason, 'support_released');
   assert.equal((await sender.view(conversation)).closedReason, 'other_released');
   assert.equal((await ok(holder.get(`/vehicles/${car.id}`))).claimed, false);

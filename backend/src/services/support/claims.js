@@ -20,5 +20,7 @@ export async function releasePlate(ctx, agent, { plate, country }) {
     return { ...claim, closed: await releaseClaims(tx, { id: claim.id }, 'support_released') };
   });
   announceClosed(ctx, closed);
+  // The car's own screen changes too, and may have no conversation to say so.
+  ctx.live.publish(userId, 'resync', {});
   return userId;
 }
