@@ -32,7 +32,9 @@ if (names.some((name) => !(name in SUITES))) {
   stopWith(new Error(`The suites are: ${Object.keys(SUITES).join(', ')}`));
 }
 
-await ensurePackages({ chromium: findChromium, postgresql: findPostgres }).catch(stopWith);
+await ensurePackages({ 'chromium-headless-shell': findChromium, postgresql: findPostgres }).catch(
+  stopWith,
+);
 await packages.ensure();
 await databaseClient.ensure();
 const { default: pLimit } = await import('p-limit');
@@ -46,7 +48,7 @@ for (const signal of ['SIGINT', 'SIGTERM']) {
 }
 
 const resources = { postgresUrl: postgres.url, chromium: findChromium() };
-const results = await pLimit(Math.max(2, Math.floor(availableParallelism() / 2)))
+const results = await pLimit(Math.max(2, availableParallelism() - 1))
   .map(names, (name) =>
     runSuite(name, resources).catch((error) => ({ verdict: `${name}: ${error.message}` })),
   )

@@ -227,6 +227,7 @@ test('a stranger can neither list, add, read, link nor delete', async () => {
 test('a link dies after 600 seconds', async () => {
   const { add, link } = await keeper();
   const made = await ok(add());
+  moveClock(0);
   moveClock(SECOND - (Date.now() % SECOND));
   const { url, expiresAt } = await link(made);
   assert.equal(Date.parse(expiresAt) - Date.now(), 600 * SECOND);

@@ -26,7 +26,8 @@ export async function openLine(serverUrl) {
     }
     const upstream = http.request(
       serverUrl() + url,
-      { method, headers, agent: false },
+      // Compressing the app for every new phone would only cost time.
+      { method, headers: { ...headers, 'accept-encoding': 'identity' }, agent: false },
       (answer) => {
         if (isCall && state === 'deaf') return answer.resume();
         response.writeHead(answer.statusCode, answer.headers);

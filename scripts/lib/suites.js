@@ -36,7 +36,17 @@ export const SUITES = {
     { cwd: path.join(ROOT, 'frontend') },
   ],
   bundles: () =>
-    expo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', NATIVE_BUNDLES]),
+    expo([
+      'export',
+      '-p',
+      'ios',
+      '-p',
+      'android',
+      '--no-bytecode',
+      '--no-minify',
+      '--output-dir',
+      NATIVE_BUNDLES,
+    ]),
   unit: () => nodeTests(['common', 'backend/src']),
   lint: () => tool('eslint/bin/eslint.js', '--max-warnings=0', '.'),
   format: () => tool('prettier/bin/prettier.cjs', '--check', '.'),
