@@ -7,15 +7,18 @@ import { inAccountTransaction, lockPlate, sqlIn } from './locks.js';
 import { announceMessage, findByClientId, runSends, storeMessage } from './sending.js';
 import { conversationView, messageView } from './views.js';
 
+// OFFSET 0 keeps the planner from scanning every conversation for an account that has many.
+const STARTED = `
+  "Party" me CROSS JOIN LATERAL (SELECT * FROM "Conversation" WHERE id = me."conversationId" OFFSET 0) c
+  WHERE me."userId" = $1::uuid AND me.starter`;
+
 const FIND_LIVE = `
-  SELECT c.id FROM "Party" me JOIN "Conversation" c ON c.id = me."conversationId"
-  WHERE me."userId" = $1::uuid AND me.starter AND me."claimId" IS NOT DISTINCT FROM $2::uuid
+  SELECT c.id FROM ${STARTED} AND me."claimId" IS NOT DISTINCT FROM $2::uuid
     AND c."targetPlate" = $3 AND c."targetCountry" = $4
     AND c."closedAt" IS NULL AND (c."expiresAt" IS NULL OR c."expiresAt" > $5::timestamptz)`;
 
 const OLDEST_COUNTED = `
-  SELECT c."createdAt" FROM "Party" me JOIN "Conversation" c ON c.id = me."conversationId"
-  WHERE me."userId" = $1::uuid AND me.starter AND c."createdAt" > $2::timestamptz
+  SELECT c."createdAt" FROM ${STARTED} AND c."createdAt" > $2::timestamptz
   ORDER BY c."createdAt" DESC OFFSET $3::int LIMIT 1`;
 
 async function requireSenderClaim(tx, { userId }, vehicleId) {
