@@ -9,7 +9,6 @@ import { randomPlate, signIn } from './support/drivers.js';
 import { ok } from './support/http.js';
 import { Model } from './support/model.js';
 import { useServer } from './support/server.js';
-import { onPostgres } from './support/storage.js';
 import { atOnce, bodies } from './support/threads.js';
 
 const LIMITS = { perDay: 4, unanswered: 3 };
@@ -188,7 +187,7 @@ async function play(story) {
 test('after any claims, sends, blocks, releases, deletions and waits, each sees what they may', async () => {
   await fc.assert(fc.asyncProperty(steps, play), {
     seed: Number(process.env.MODEL_SEED ?? 1),
-    numRuns: Number(process.env.MODEL_RUNS ?? (onPostgres ? 10 : 4)),
+    numRuns: Number(process.env.MODEL_RUNS ?? 10),
     unbiased: true,
     endOnFailure: true,
   });
